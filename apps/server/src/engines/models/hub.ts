@@ -43,7 +43,6 @@ export async function downloadChecked(
     cliStyle: process.stdout.isTTY ? 'auto' : 'ci',
     cliName: basename(path),
     retry: { retries: 3 },
-    retryFetchDownloadInfo: { retries: 1 },
   });
   await download.download();
   if (sha256 && (await sha256Of(unchecked)) !== sha256) {
