@@ -1,0 +1,5 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import type { ServerContext } from '../context';
+
+export type Routes = FastifyPluginAsyncZod<ServerContext>;
