@@ -1,0 +1,22 @@
+import '../../global.css';
+
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Launch } from '@/features/shell/components/Launch';
+import { Routes } from '@/features/shell/components/Routes';
+import { Toasts } from '@/features/shell/components/Toasts';
+import * as adapters from '@/infrastructure/openServices';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="dark" />
+      <Launch adapters={adapters}>
+        <Routes />
+        <Toasts />
+      </Launch>
+    </GestureHandlerRootView>
+  );
+}

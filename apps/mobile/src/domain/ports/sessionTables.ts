@@ -1,0 +1,6 @@
+import type { Segment, Session } from '../sessions/session';
+import type { Rows } from './rows';
+
+export type SessionTable = Rows<Session>;
+
+export type SegmentTable = Rows<Segment>;

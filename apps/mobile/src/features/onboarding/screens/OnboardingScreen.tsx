@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { LanguageChoices } from '@/features/settings/components/LanguageChoices';
+import { Frame } from '@/features/shell/components/Frame';
+import { Logo } from '@/features/shell/components/Logo';
+import { useAction } from '@/features/shell/hooks/useAction';
+import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
+import { useServices } from '@/features/shell/hooks/useServices';
+import { tones } from '@/theme/tones';
+
+const PROMISES = [
+  ['listen', 'primary'],
+  ['save', 'secondary'],
+  ['gold', 'gold'],
+] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const { onboarding } = useCatalogue();
+  const services = useServices();
+  const finish = useAction(async () => {
+    await services.profile.update({ isOnboarded: true });
+  });
+  return (
+    <Frame>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-6 p-4">
+        <View className="gap-3">
+          <Logo />
+          <AppText variant="title" role="heading" aria-level={1}>
+            {onboarding.title}
+          </AppText>
+          {PROMISES.map(([name, tone]) => (
+            <View key={name} className="flex-row items-center gap-3">
+              <View
+                className={`h-9 w-9 items-center justify-center rounded-full ${tones[tone].tint}`}
+              >
+                <Icon name={name} tone={tone} size={18} />
+              </View>
+              <AppText variant="secondary" tone="muted" className="flex-1">
+                {onboarding.promises[name]}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <LanguageChoices />
+        <Banner tone="secondary" icon="privacy" text={onboarding.microphone} />
+      </ScrollView>
+      <View className="gap-2 p-4 pt-2">
+        <Button label={onboarding.begin} isBusy={finish.isRunning} onPress={finish.run} />
+        <AppText variant="caption" tone="muted" className="text-center">
+          {onboarding.freeHour}
+        </AppText>
+      </View>
+    </Frame>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Balance } from '@lts/protocol';
+
+import type { Services } from '@/domain/ports/services';
+import { queryClient } from '@/features/shell/services/queryClient';
+import { queryKeys } from '@/features/shell/services/queryKeys';
+
+const keyOf = (address: string): string => `balance:${address}`;
+
+/** The last balance that this server gave, for use offline. The server is the authority. */
+export function readKeptBalance(
+  services: Services,
+  address = services.backend().address,
+): Promise<Balance | null> {
+  return services.keyValues.read<Balance>(keyOf(address));
+}
+
+export async function refreshBalance(services: Services): Promise<Balance> {
+  const backend = services.backend();
+  const balance = await backend.balance();
+  await services.keyValues.write(keyOf(backend.address), balance);
+  queryClient.setQueryData(queryKeys.keptBalance(backend.address), balance);
+  return balance;
+}

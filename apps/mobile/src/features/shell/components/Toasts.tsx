@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { shadows } from '@/theme/shadows';
+
+const LOOKS = {
+  info: { icon: 'chosen', tone: 'inverse', fill: 'bg-ink' },
+  danger: { icon: 'problem', tone: 'inverse', fill: 'bg-danger-ink' },
+  warning: { icon: 'gold', tone: 'gold', fill: 'border border-gold bg-gold-light' },
+} as const;
+
+function Toast({ message }: MessageComponentProps): ReactElement {
+  const { icon, tone, fill } = LOOKS[message.type as keyof typeof LOOKS];
+  return (
+    <View
+      className="w-full max-w-xl self-center px-4"
+      style={{ paddingTop: useSafeAreaInsets().top + 8 }}
+    >
+      <View
+        role="alert"
+        className={`min-h-11 flex-row items-center gap-2 rounded-2xl px-4 py-3 ${fill}`}
+        style={shadows.large}
+      >
+        <Icon name={icon} tone={tone} />
+        <AppText isBold tone={tone} className="flex-1">
+          {message.message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function Toasts(): ReactElement {
+  return <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={Toast} />;
+}

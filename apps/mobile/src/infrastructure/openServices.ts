@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+
+import type { Backend } from '@/domain/ports/backend';
+import type { Services } from '@/domain/ports/services';
+import { firstProfile } from '@/domain/profile';
+
+import { watchConnectivity } from './device/connectivity';
+import { defaultServerAddress } from './device/defaultServerAddress';
+import { deviceIdFor } from './device/deviceId';
+import { createBackend } from './http/createBackend';
+import { createHttpClient } from './http/httpClient';
+import { openDatabase } from './sqlite/openDatabase';
+import { openStore } from './sqlite/openStore';
+import { openKept } from './storage/kept';
+import { keyValues } from './storage/keyValues';
+import { secrets } from './storage/secrets';
+
+/** Apart from the rest, so that a failure to open the database can be told in the user's language. */
+export function openProfile(): Promise<Services['profile']> {
+  const first = firstProfile(getLocales()[0].languageCode, defaultServerAddress());
+  return openKept(keyValues, 'profile', first);
+}
+
+export async function openServices(profile: Services['profile']): Promise<Services> {
+  const store = await openStore(await openDatabase('study.db'));
+  const backends = new Map<string, Backend>();
+
+  function backend(address = profile.get().serverAddress): Backend {
+    if (!backends.has(address)) {
+      const http = createHttpClient(address, secrets, () => deviceIdFor(address, secrets));
+      backends.set(address, createBackend(address, http));
+    }
+    return backends.get(address)!;
+  }
+
+  return {
+    now: () => Date.now(),
+    newId: randomUUID,
+    store,
+    keyValues,
+    secrets,
+    profile,
+    isOnline: await watchConnectivity(),
+    backend,
+  };
+}

@@ -1,0 +1,13 @@
+import type { Tables } from '@/domain/ports/store';
+
+import type { Sql } from '../sql';
+import { cardTable } from './cardTable';
+import { segmentTable, sessionTable } from './sessionTables';
+
+export function tablesOn(sql: Sql): Tables {
+  return {
+    sessions: sessionTable(sql),
+    segments: segmentTable(sql),
+    cards: cardTable(sql),
+  };
+}

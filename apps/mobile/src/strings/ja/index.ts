@@ -1,0 +1,3 @@
+export { common } from './common';
+export { membership } from './membership';
+export { onboarding } from './onboarding';
