@@ -5,3 +5,4 @@ export * from './health';
 export * from './language';
 export * from './share';
 export * from './stream';
+export * from './wav';
