@@ -1,0 +1,22 @@
+import type { Token } from '@lts/protocol';
+
+/** A token, with what only the server needs to know of it. */
+export interface Word extends Token {
+  /** As it stands, but in standard widths, and simplified in Chinese. */
+  text: string;
+  /** The dictionary form in this word's own spelling. */
+  base: string;
+  /** The tokenizer's finer classes, which only the language's own rules read. */
+  detail: string;
+}
+
+/** A word before it has a place. A text's pieces, joined, are the text without its white space. */
+export type Piece = Omit<Word, 'start' | 'end'>;
+
+export function joined(words: Piece[], field: 'text' | 'reading' = 'text'): string {
+  return words.map((word) => word[field]).join('');
+}
+
+export function hasLetterOrDigit(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}
