@@ -1,13 +1,15 @@
 import type { Engines } from '../../apps/server/src/engines/engines';
-import { ScriptedEngine } from './ScriptedEngine';
 import { ScriptedLexicon } from './ScriptedLexicon';
+import { ScriptedListener } from './ScriptedListener';
 import { ScriptedIllustrator, ScriptedVoice } from './scriptedMedia';
+import { ScriptedExplainer, ScriptedTranslator } from './scriptedTextModels';
 
 export function createScriptedEngines() {
+  const listener = new ScriptedListener();
   return {
-    listener: new ScriptedEngine() as ScriptedEngine & Engines['listener'],
-    translator: new ScriptedEngine() as ScriptedEngine & Engines['translator'],
-    explainer: new ScriptedEngine() as ScriptedEngine & Engines['explainer'],
+    listener,
+    translator: new ScriptedTranslator(listener.translations),
+    explainer: new ScriptedExplainer(),
     lexicon: new ScriptedLexicon(),
     illustrator: new ScriptedIllustrator(),
     voice: new ScriptedVoice(),

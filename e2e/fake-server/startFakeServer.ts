@@ -6,6 +6,7 @@ import { type BalanceSwitch, setBalance } from './balanceSwitches';
 import { Faults } from './Faults';
 import { createScriptedEngines } from './scriptedEngines';
 import { SettableClock } from './SettableClock';
+import { SocketFaults } from './SocketFaults';
 import { TestClient } from './TestClient';
 import { createTestStorage } from './testDatabase';
 
@@ -41,6 +42,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
     webDir: options.webDir,
   });
   faults.attach(app);
+  const sockets = new SocketFaults(app);
   const url = await app.listen({ port: options.port ?? 0, host: '127.0.0.1' });
 
   return {
@@ -51,6 +53,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
     clock,
     engines,
     faults,
+    sockets,
     /** The bodies of the requests that a route, such as `POST /share`, has received. */
     requestsTo: (route: string) =>
       faults.seen.filter((seen) => seen.route === route).map(({ body }) => body),
@@ -58,6 +61,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
     setBalance: (balance: BalanceSwitch, token?: string) =>
       setBalance(database, clock.nowMs(), balance, token),
     async close() {
+      sockets.drop();
       const closed = app.close();
       // A browser keeps spare connections open, and a held request never ends.
       app.server.closeAllConnections();

@@ -1,0 +1,30 @@
+import websocket from '@fastify/websocket';
+
+import { MAX_MESSAGE_BYTES } from '../stream/clientMessages';
+import { RefusingSocket } from '../stream/RefusingSocket';
+import { StreamConnection } from '../stream/StreamConnection';
+import { StreamRefusal } from '../stream/StreamRefusal';
+import type { Routes } from './routes';
+
+export const streamRoutes: Routes = async (app, context) => {
+  const connections = new Set<StreamConnection>();
+  const endAll = async (): Promise<void> => {
+    const refusal = new StreamRefusal('restarting', 'The server is restarting.');
+    await Promise.all([...connections].map((connection) => connection.end(refusal)));
+  };
+
+  await app.register(websocket, {
+    // The plugin's types ask for the whole module of `ws`, where only the class is used.
+    options: { maxPayload: MAX_MESSAGE_BYTES, WebSocket: RefusingSocket as never },
+    // `ws` is already closing a socket that reports an error; cutting it would lose the reason.
+    errorHandler: () => undefined,
+    // Not awaited here, where Fastify would give the last lines only ten seconds.
+    preClose: async () => void endAll(),
+  });
+  app.addHook('onClose', endAll);
+
+  app.get('/stream', { websocket: true }, (socket) => {
+    const connection = new StreamConnection(socket, context, () => connections.delete(connection));
+    connections.add(connection);
+  });
+};

@@ -1,0 +1,63 @@
+import type { TranslationMessage } from '@lts/protocol';
+
+import type { Engines } from '../engines/engines';
+import { hasRunAway, isUsableTranslation, type Translatable } from '../engines/text/outputChecks';
+import { withinTime } from './withinTime';
+
+const MAX_BEHIND_MS = 5000;
+
+type Translation = Pick<TranslationMessage, 'text' | 'by'>;
+type LadderEngines = Pick<Engines, 'translator' | 'lexicon'>;
+
+export interface LineToTranslate extends Translatable {
+  previousLines: string[];
+  toEnglish(): Promise<string | null>;
+  /** Receives all that the translator has written so far. */
+  onDraft(text: string): void;
+  /** Aborted once nobody is left to read the line. */
+  signal: AbortSignal;
+}
+
+async function askTranslator(
+  line: LineToTranslate,
+  { translator }: LadderEngines,
+  timeUp: AbortSignal,
+): Promise<string | null> {
+  if (translator.state() !== 'ready') return null;
+  const ranAway = new AbortController();
+  const signal = AbortSignal.any([timeUp, ranAway.signal, line.signal]);
+  const { text, lang, targetLang, previousLines } = line;
+  return translator.translate({
+    text,
+    lang,
+    targetLang,
+    context: previousLines,
+    isLive: true,
+    signal,
+    onText: (draft) => {
+      if (signal.aborted) return;
+      if (hasRunAway(draft, line)) ranAway.abort();
+      else if (isUsableTranslation(draft, line)) line.onDraft(draft);
+    },
+  });
+}
+
+/** The best translation to be had in time: the translator's, the recogniser's, or key words. */
+export async function translateLine(
+  line: LineToTranslate,
+  engines: LadderEngines,
+): Promise<Translation> {
+  const rungs = [
+    ['model', (timeUp: AbortSignal) => askTranslator(line, engines, timeUp)],
+    ['speech', async () => (line.targetLang === 'en' ? line.toEnglish() : null)],
+  ] as const;
+  for (const [by, attempt] of rungs) {
+    const text = (await withinTime(MAX_BEHIND_MS, attempt).catch(() => null))?.trim();
+    if (text && isUsableTranslation(text, line)) return { text, by };
+    if (line.signal.aborted) return { text: '', by };
+  }
+  const text = await withinTime(MAX_BEHIND_MS, () =>
+    engines.lexicon.keyWords(line.text, line.lang, line.targetLang),
+  ).catch(() => '');
+  return { text, by: 'dictionary' };
+}
