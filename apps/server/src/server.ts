@@ -11,19 +11,35 @@ import { sendError } from './http/errors';
 import { webApp } from './http/webApp';
 import { Ledger } from './ledger/Ledger';
 import { Refusal } from './refusal';
+import { accountRoutes } from './routes/accounts';
 import { balanceRoutes } from './routes/balance';
 import { deviceRoutes } from './routes/device';
+import { explainRoutes } from './routes/explain';
 import { healthRoutes } from './routes/health';
+import { purchaseRoutes } from './routes/purchases';
+import { imageRoutes } from './routes/image';
 import type { Routes } from './routes/routes';
+import { sharePageRoutes, shareRoutes } from './routes/share';
+import { speakRoutes } from './routes/speak';
 import { streamRoutes } from './routes/stream';
+import { syncRoutes } from './routes/sync';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 export const MAX_REQUESTS_PER_MINUTE = 1200;
 const REQUEST_TIMEOUT_MS = 120_000;
 
-const OPEN_ROUTES: Routes[] = [healthRoutes, deviceRoutes, streamRoutes];
+const OPEN_ROUTES: Routes[] = [healthRoutes, deviceRoutes, sharePageRoutes, streamRoutes];
 /** These see `request.caller`. */
-const TOKEN_ROUTES: Routes[] = [balanceRoutes];
+const TOKEN_ROUTES: Routes[] = [
+  balanceRoutes,
+  explainRoutes,
+  imageRoutes,
+  speakRoutes,
+  accountRoutes,
+  purchaseRoutes,
+  syncRoutes,
+  shareRoutes,
+];
 
 export interface ServerParts extends Omit<ServerContext, 'ledger' | 'caps'> {
   /** The built web app. Without it only the API is served. */

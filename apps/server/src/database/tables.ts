@@ -1,3 +1,4 @@
+import type { PurchaseKind } from '@lts/protocol';
 import type { Generated, Kysely } from 'kysely';
 
 /** A connection or a transaction. */
@@ -19,6 +20,19 @@ export interface Tables {
     trial_used: Generated<Flag>;
     explanations_used: Generated<number>;
     explanations_reset_at_ms: number | null;
+    /** The local date of the latest allowance, as yyyy-MM-dd. */
+    explanations_date: string | null;
+  };
+  explanation_requests: {
+    /** The fingerprint of the device and its request id. */
+    id: string;
+    /** Salted with the request id, which is not kept, so no guess at the phrase can be checked. */
+    body_hash: string;
+    /** The date of the allowance that it holds a place in. */
+    reserved_date: string | null;
+    is_delivered: Generated<Flag>;
+    free_retries: Generated<number>;
+    created_at_ms: number;
   };
   accounts: {
     id: string;
@@ -41,7 +55,7 @@ export interface Tables {
     id: string;
     /** Null once the account is deleted; the row stays so that its receipt cannot be used again. */
     account_id: string | null;
-    kind: 'pack1h' | 'pack5h' | 'membership';
+    kind: PurchaseKind;
     status: 'paid' | 'refunded';
     /** The stretch of membership that it bought. */
     period_start_ms: number | null;
@@ -66,6 +80,7 @@ export interface Tables {
     ends_at_ms: number;
   };
   shares: {
+    /** The fingerprint of the id in the link. */
     id: string;
     device_id: string;
     /** JSON. */

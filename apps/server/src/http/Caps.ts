@@ -13,6 +13,7 @@ export const CAPS = {
   newDevices: { limit: 100, windowMs: DAY_MS, of: 'new devices from this address' },
   deviceTokens: { limit: 200, windowMs: DAY_MS, of: 'tokens for this device' },
   translate: { limit: 5000, windowMs: DAY_MS, of: 'translations' },
+  explain: { limit: 1000, windowMs: DAY_MS, of: 'explanations' },
   image: { limit: 1000, windowMs: DAY_MS, of: 'images' },
   imagePerCard: { limit: 5, windowMs: DAY_MS, of: 'images for this card' },
   speak: { limit: 2000, windowMs: DAY_MS, of: 'spoken phrases' },
@@ -69,6 +70,21 @@ export class Caps {
       .where('key', '=', keyOf(name, holder))
       .where('count', '>', 0)
       .execute();
+  }
+
+  /** Counts one use for some work, unless the work fails. */
+  async spendOn<Result>(
+    name: CapName,
+    holder: string,
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    await this.take(name, holder);
+    try {
+      return await work();
+    } catch (error) {
+      await this.giveBack(name, holder);
+      throw error;
+    }
   }
 
   private async sweep(nowMs: number): Promise<void> {

@@ -6,8 +6,18 @@ export const firstMigration = [
     carried_ms integer not null default 0,
     trial_used integer not null default 0,
     explanations_used integer not null default 0,
-    explanations_reset_at_ms bigint
+    explanations_reset_at_ms bigint,
+    explanations_date text
   )`,
+  `create table explanation_requests (
+    id text primary key,
+    body_hash text not null,
+    reserved_date text,
+    is_delivered integer not null default 0,
+    free_retries integer not null default 0,
+    created_at_ms bigint not null
+  )`,
+  `create index explanation_requests_by_age on explanation_requests (created_at_ms)`,
   `create table accounts (
     id text primary key,
     email text not null unique,
