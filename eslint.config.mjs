@@ -50,7 +50,7 @@ export default tseslint.config(
     },
   },
   {
-    files: ['apps/mobile/**/*.{js,config.ts}'],
+    files: ['apps/mobile/**/*.{cjs,config.ts}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import type { Sql } from '@/infrastructure/sqlite/sql';
 
 /** Real SQLite behind expo-sqlite's methods. */
-export function memorySql(path = ':memory:') {
+export function memorySql(path: string | Buffer = ':memory:') {
   const database = new Database(path);
   const sql: Sql = {
     execAsync: async (source) => void database.exec(source),
