@@ -8,8 +8,12 @@ import { firstProfile } from '@/domain/profile';
 import { watchConnectivity } from './device/connectivity';
 import { defaultServerAddress } from './device/defaultServerAddress';
 import { deviceIdFor } from './device/deviceId';
+import { onLeftForeground } from './device/foreground';
 import { createBackend } from './http/createBackend';
 import { createHttpClient } from './http/httpClient';
+import { audioInput } from './microphone/audioInput';
+import { createMicrophone } from './microphone/createMicrophone';
+import { streamSocketsOver } from './socket/streamSocket';
 import { openDatabase } from './sqlite/openDatabase';
 import { openStore } from './sqlite/openStore';
 import { openKept } from './storage/kept';
@@ -42,6 +46,9 @@ export async function openServices(profile: Services['profile']): Promise<Servic
     secrets,
     profile,
     isOnline: await watchConnectivity(),
+    microphone: createMicrophone(audioInput),
+    openStreamSocket: streamSocketsOver(WebSocket),
+    onLeftForeground,
     backend,
   };
 }

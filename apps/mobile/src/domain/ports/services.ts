@@ -1,7 +1,9 @@
 import type { Profile } from '../profile';
 import type { Backend } from './backend';
+import type { Microphone } from './microphone';
 import type { Kept, KeyValues, Secrets, Watchable } from './storage';
 import type { Store } from './store';
+import type { OpenStreamSocket } from './streamSocket';
 
 /** Everything that a use case may ask of the outside world. */
 export interface Services {
@@ -12,6 +14,10 @@ export interface Services {
   secrets: Secrets;
   profile: Kept<Profile>;
   isOnline: Watchable<boolean>;
+  microphone: Microphone;
+  openStreamSocket: OpenStreamSocket;
+  /** Told when a phone app goes to the background. Gives the function that ends this. */
+  onLeftForeground(listener: () => void): () => void;
   /** The server at this address, or the one in the profile. */
   backend(address?: string): Backend;
 }

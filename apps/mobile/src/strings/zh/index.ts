@@ -1,3 +1,4 @@
 export { common } from './common';
 export { membership } from './membership';
 export { onboarding } from './onboarding';
+export { live } from './live';

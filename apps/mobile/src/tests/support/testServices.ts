@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+import NodeWebSocket from 'ws';
+
 import type { Services } from '@/domain/ports/services';
 import { firstProfile } from '@/domain/profile';
 import { createBackend } from '@/infrastructure/http/createBackend';
 import { createHttpClient } from '@/infrastructure/http/httpClient';
+import { streamSocketsOver } from '@/infrastructure/socket/streamSocket';
 import { openStore } from '@/infrastructure/sqlite/openStore';
 import { openKept } from '@/infrastructure/storage/kept';
 
 import { memorySql } from './memorySql';
+import { testMicrophone } from './testMicrophone';
 
 export function memoryKeyValues() {
   const values = new Map<string, string>();
@@ -56,6 +60,9 @@ export async function testServices({
     secrets,
     profile,
     isOnline: settable(true),
+    microphone: testMicrophone(),
+    openStreamSocket: streamSocketsOver(NodeWebSocket as never),
+    onLeftForeground: () => () => {},
     backend: (address = profile.get().serverAddress) =>
       createBackend(
         address,

@@ -23,6 +23,8 @@ export function OnboardingScreen(): ReactElement {
   const { onboarding } = useCatalogue();
   const services = useServices();
   const finish = useAction(async () => {
+    // Not awaited: a browser's question may stay open, and Listen explains a refusal.
+    void services.microphone.requestPermission();
     await services.profile.update({ isOnboarded: true });
   });
   return (

@@ -1,0 +1,96 @@
+export const live = {
+  offline: 'Live translation needs a connection.',
+  notRecorded: 'Audio is not recorded',
+  status: {
+    starting: 'Connecting…',
+    listening: 'Listening',
+    reconnecting: 'Reconnecting…',
+    paused: 'Paused',
+    finishing: 'Finishing…',
+    ended: 'Saved',
+  },
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+  timeLeft: (time: string) => `${time} left`,
+  timeUsed: (time: string) => `${time} used`,
+  lowTime: { fiveMinutes: 'Less than 5 minutes left.', oneMinute: 'Less than 1 minute left.' },
+  ranOut: 'Your time has run out. The conversation is saved.',
+  offer: {
+    translation: 'You get an AI translation of each line.',
+    speech: 'You get a quick translation by the speech model.',
+    keyWords: 'You get key words, not full translations.',
+    captions: 'You get captions only, as all speech is in your language.',
+  },
+  translatorComing: ' The translator is starting.',
+  madeBy: {
+    model: 'AI translation',
+    speech: 'Speech model’s translation',
+    dictionary: 'Key words',
+  },
+  translating: 'Translating…',
+  translationLater: 'The translation will follow.',
+  noTranslation: 'No translation',
+  gap: 'Some speech may be missing here',
+  speaking: 'speaking…',
+  latest: 'Latest',
+  transcript: 'Transcript',
+  waiting: {
+    title: 'Lines appear as people speak',
+    place: 'Put the phone close to whoever is speaking.',
+    save: 'Tap the bookmark on a line to save its phrase, or tap words to choose your own.',
+    call: 'For a call, play it on another device’s speaker. A phone lets no app hear its own calls.',
+  },
+  halts: {
+    denied: {
+      title: 'The microphone is off for this app',
+      detail: 'Live translation needs to hear the conversation. Audio is never recorded.',
+    },
+    unavailable: {
+      title: 'The microphone cannot be used',
+      detail: 'Check that one is connected and that no call or other app is using it.',
+    },
+    insecurePage: {
+      title: 'This page cannot use the microphone',
+      detail: 'Browsers allow it only over HTTPS or on localhost. Open the app at such an address.',
+    },
+    microphoneStopped: {
+      title: 'The microphone stopped',
+      detail: 'A call or another app may have taken it. No time is used while paused.',
+    },
+    microphoneMuted: {
+      title: 'The microphone gives no sound',
+      detail: 'It may be muted, or in use for a call. Play calls on another device’s speaker.',
+    },
+    noSpeech: { title: 'Nobody spoke for five minutes', detail: 'No time is used while paused.' },
+    away: { title: 'Paused while you were away', detail: 'No time is used while paused.' },
+    connectionLost: {
+      title: 'Connection lost',
+      detail: 'The transcript so far is kept. Check your connection, then resume.',
+    },
+    busy: { title: 'The server is full', detail: 'No time is being used. Try again shortly.' },
+    engineDown: {
+      title: 'Speech recognition is down',
+      detail: 'No time is being used. Try again shortly.',
+    },
+    refused: {
+      title: 'The server refused the stream',
+      detail: 'No time is being used. Try again, or check the server address in Settings.',
+    },
+    storage: {
+      title: 'The transcript could not be saved',
+      detail: 'Free some space on this device, then resume. The lines on screen are saved then.',
+    },
+  },
+  openSettings: 'Open system settings',
+  allowInBrowser: 'Allow the microphone in the site settings beside the address bar, then resume.',
+  faceToFace: {
+    language: 'Language of this half',
+    speak: 'Speak in English. The other person’s words appear here.',
+  },
+  titles: {
+    morning: 'Morning conversation',
+    afternoon: 'Afternoon conversation',
+    evening: 'Evening conversation',
+  },
+};

@@ -1,0 +1,78 @@
+import type { Strings } from '..';
+
+export const live: Strings['live'] = {
+  offline: '实时翻译需要网络连接。',
+  notRecorded: '不会录音',
+  status: {
+    starting: '正在连接…',
+    listening: '正在聆听',
+    reconnecting: '正在重连…',
+    paused: '已暂停',
+    finishing: '正在结束…',
+    ended: '已保存',
+  },
+  pause: '暂停',
+  resume: '继续',
+  stop: '结束',
+  timeLeft: (time) => `剩余 ${time}`,
+  timeUsed: (time) => `已用 ${time}`,
+  lowTime: { fiveMinutes: '剩余时长不足5分钟。', oneMinute: '剩余时长不足1分钟。' },
+  ranOut: '时长已用完，对话已保存。',
+  offer: {
+    translation: '每句话都会显示AI翻译。',
+    speech: '将显示语音模型的简易翻译。',
+    keyWords: '将显示关键词，而非完整翻译。',
+    captions: '对话只有你的语言，因此仅显示字幕。',
+  },
+  translatorComing: '翻译模型正在启动。',
+  madeBy: { model: 'AI翻译', speech: '语音模型翻译', dictionary: '关键词' },
+  translating: '正在翻译…',
+  translationLater: '翻译稍后显示。',
+  noTranslation: '无翻译',
+  gap: '此处可能漏掉了部分内容',
+  speaking: '正在说…',
+  latest: '最新',
+  transcript: '对话文字',
+  waiting: {
+    title: '有人说话时，文字会显示在这里',
+    place: '请把手机放在说话人附近。',
+    save: '点按书签即可保存短语，也可以点按词语自行选择。',
+    call: '如需听通话，请用另一台设备外放。手机不允许应用听取本机的通话。',
+  },
+  halts: {
+    denied: { title: '未允许使用麦克风', detail: '实时翻译需要听到对话。我们绝不会录音。' },
+    unavailable: {
+      title: '无法使用麦克风',
+      detail: '请确认麦克风已连接，且未被通话或其他应用占用。',
+    },
+    insecurePage: {
+      title: '此页面无法使用麦克风',
+      detail: '浏览器只允许HTTPS或localhost页面使用麦克风，请用这样的地址打开。',
+    },
+    microphoneStopped: {
+      title: '麦克风已停止',
+      detail: '可能被通话或其他应用占用了。暂停期间不消耗时长。',
+    },
+    microphoneMuted: {
+      title: '麦克风没有声音',
+      detail: '可能已静音或正在通话。如需听通话，请用另一台设备外放。',
+    },
+    noSpeech: { title: '已有五分钟无人说话', detail: '暂停期间不消耗时长。' },
+    away: { title: '你离开时已自动暂停', detail: '暂停期间不消耗时长。' },
+    connectionLost: { title: '连接已断开', detail: '已有的对话文字都已保留。请检查网络后继续。' },
+    busy: { title: '服务器已满', detail: '当前不消耗时长，请稍后再试。' },
+    engineDown: { title: '语音识别暂时不可用', detail: '当前不消耗时长，请稍后再试。' },
+    refused: {
+      title: '服务器拒绝了连接',
+      detail: '当前不消耗时长。请重试，或检查设置中的服务器地址。',
+    },
+    storage: {
+      title: '无法保存对话文字',
+      detail: '请清理设备空间后继续，屏幕上的内容会在那时保存。',
+    },
+  },
+  openSettings: '打开系统设置',
+  allowInBrowser: '请在地址栏旁的网站设置中允许使用麦克风，然后继续。',
+  faceToFace: { language: '这一侧的语言', speak: '请说中文。对方的话会显示在这里。' },
+  titles: { morning: '上午的对话', afternoon: '下午的对话', evening: '晚上的对话' },
+};
