@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Balance } from '@lts/protocol';
+import type { Balance, PurchaseKind } from '@lts/protocol';
 
 export interface Answer {
   status: number;
@@ -9,6 +9,8 @@ export interface Answer {
   // eslint-disable-next-line @typescript-eslint/no-explicit-any
   body: any;
 }
+
+export const TEST_PASSWORD = 'correct horse battery';
 
 /** Calls a server over real HTTP with one token. */
 export class TestClient {
@@ -40,6 +42,25 @@ export class TestClient {
       headers,
       body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
     };
+  }
+
+  /** The same device, signed in to a new account. */
+  async register(email = `${randomUUID()}@example.com`, recoveryProof?: string) {
+    return this.withToken('POST /accounts', { email, password: TEST_PASSWORD, recoveryProof });
+  }
+
+  async signIn(email: string, password = TEST_PASSWORD) {
+    return this.withToken('POST /accounts/sign-in', { email, password });
+  }
+
+  async withToken(request: string, body: unknown): Promise<TestClient> {
+    const answer = await this.send(request, body);
+    if (answer.status !== 200) throw new Error(`${request} gave ${answer.body.code}.`);
+    return new TestClient(this.url, answer.body.token);
+  }
+
+  buy(kind: PurchaseKind, id: string = randomUUID()): Promise<Answer> {
+    return this.send('POST /purchases', { receipt: `local:${kind}:${id}` });
   }
 
   async balance(): Promise<Balance> {

@@ -2,22 +2,16 @@ import type { Balance } from '@lts/protocol';
 
 import type { Caller } from '../accounts/tokens';
 import type { Clock } from '../clock';
-import { type AccountRow, lockAccount, lockDevice } from '../database/locks';
+import { lockAccount, lockDevice } from '../database/locks';
 import type { Bucket, Database } from '../database/tables';
 import { Refusal } from '../refusal';
 import { postEntry } from './entries';
+import { expireMembership, isMemberAt } from './membership';
 
 export interface Spending {
   /** Less than was asked for once the balance runs out. */
   spentSeconds: number;
   secondsLeft: number;
-}
-
-export function isMemberAt(
-  account: Pick<AccountRow, 'member_until_ms'> | undefined,
-  nowMs: number,
-): boolean {
-  return (account?.member_until_ms ?? 0) > nowMs;
 }
 
 const toIso = (ms: number | null): string | null => (ms ? new Date(ms).toISOString() : null);
@@ -47,6 +41,13 @@ export class Ledger {
       .executeTakeFirstOrThrow();
     const nowMs = this.clock.nowMs();
     const isMember = isMemberAt(row, nowMs);
+    if (accountId && !isMember && row.member_seconds) {
+      await this.database.transaction().execute(async (transaction) => {
+        const account = await lockAccount(transaction, accountId);
+        if (account && !isMemberAt(account, nowMs))
+          await expireMembership(transaction, account, nowMs);
+      });
+    }
     const isSameDay = (row.explanations_reset_at_ms ?? 0) > nowMs;
     return {
       freeSecondsLeft: row.free_seconds,
