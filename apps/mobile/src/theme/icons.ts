@@ -38,6 +38,7 @@ export const glyphs = {
   speak: 'volume-2',
   stop: 'square',
   undo: 'rotate-ccw',
+  unmet: 'circle',
 } as const;
 
 export type Glyph = keyof typeof glyphs;

@@ -1,4 +1,5 @@
 import type { Card } from '../cards/card';
 import type { Rows } from './rows';
+import type { StudyQueries } from './studyQueries';
 
-export type CardTable = Rows<Card>;
+export type CardTable = Rows<Card> & StudyQueries;

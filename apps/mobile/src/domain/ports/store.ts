@@ -1,4 +1,5 @@
 import type { CardTable } from './cardTable';
+import type { ResetTable, ReturnTable, ReviewTable } from './historyTables';
 import type { SegmentTable, SessionTable } from './sessionTables';
 
 /** Each key is also the name of its SQL table. */
@@ -6,6 +7,9 @@ export interface Tables {
   sessions: SessionTable;
   segments: SegmentTable;
   cards: CardTable;
+  reviews: ReviewTable;
+  resets: ResetTable;
+  returns: ReturnTable;
 }
 
 export type TableName = keyof Tables;

@@ -1,7 +1,11 @@
+import type { Day } from '../days';
+
 export type CardState = 'new' | 'learning' | 'review' | 'relearning' | 'settled';
 
 /** Again, Hard, Good, Easy. */
 export type Grade = 1 | 2 | 3 | 4;
+
+export const GRADES: Grade[] = [1, 2, 3, 4];
 
 export interface Schedule {
   state: CardState;
@@ -12,6 +16,7 @@ export interface Schedule {
   lapses: number;
   learningSteps: number;
   lastReview: number | null;
+  lastReviewDay: Day | null;
   lastGrade: Grade | null;
   settledAt: number | null;
 }
@@ -26,6 +31,7 @@ export function freshSchedule(now: number): Schedule {
     lapses: 0,
     learningSteps: 0,
     lastReview: null,
+    lastReviewDay: null,
     lastGrade: null,
     settledAt: null,
   };

@@ -3,3 +3,7 @@ export { membership } from './membership';
 export { onboarding } from './onboarding';
 export { live } from './live';
 export { settings } from './settings';
+export { home } from './home';
+export { recap } from './recap';
+export { returns } from './returns';
+export { review } from './review';

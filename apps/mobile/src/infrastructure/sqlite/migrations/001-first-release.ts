@@ -41,6 +41,7 @@ CREATE TABLE cards (
   lapses INTEGER NOT NULL,
   learningSteps INTEGER NOT NULL,
   lastReview INTEGER,
+  lastReviewDay TEXT,
   lastGrade INTEGER,
   settledAt INTEGER,
   returnCount INTEGER NOT NULL,
@@ -71,4 +72,59 @@ CREATE TABLE cards (
   UNIQUE (lang, normPhrase)
 );
 CREATE INDEX cardsBySession ON cards (sourceSessionId);
+CREATE INDEX cardsInQueue ON cards (returnCount DESC, due, state) WHERE state != 'settled';
+CREATE INDEX cardsSettled ON cards (settledAt, state) WHERE state = 'settled';
+CREATE INDEX cardsBySaving ON cards (createdAt);
+
+CREATE TABLE reviews (
+  id TEXT PRIMARY KEY NOT NULL,
+  cardId TEXT NOT NULL REFERENCES cards (id) ON DELETE CASCADE,
+  sequence INTEGER NOT NULL,
+  reviewedAt INTEGER NOT NULL,
+  utcOffsetMinutes INTEGER NOT NULL,
+  grade INTEGER NOT NULL,
+  elapsedDays REAL NOT NULL,
+  scheduledDays REAL NOT NULL
+);
+CREATE INDEX reviewsByCard ON reviews (cardId, sequence);
+
+CREATE TABLE resets (
+  id TEXT PRIMARY KEY NOT NULL,
+  cardId TEXT NOT NULL REFERENCES cards (id) ON DELETE CASCADE,
+  sequence INTEGER NOT NULL,
+  at INTEGER NOT NULL
+);
+CREATE INDEX resetsByCard ON resets (cardId, sequence);
+
+-- A return outlives its Session too.
+CREATE TABLE returns (
+  id TEXT PRIMARY KEY NOT NULL,
+  cardId TEXT NOT NULL REFERENCES cards (id) ON DELETE CASCADE,
+  sequence INTEGER NOT NULL,
+  at INTEGER NOT NULL,
+  utcOffsetMinutes INTEGER NOT NULL,
+  day TEXT NOT NULL,
+  sessionId TEXT NOT NULL,
+  segmentId TEXT NOT NULL,
+  line TEXT NOT NULL,
+  phraseStart INTEGER NOT NULL,
+  phraseEnd INTEGER NOT NULL,
+  UNIQUE (cardId, sessionId)
+);
+CREATE INDEX returnsByTime ON returns (at);
+CREATE INDEX returnsByDay ON returns (day, at);
+CREATE INDEX returnsBySession ON returns (sessionId);
+
+-- Numbers each change to a card's wording, so that the matcher reads only what it has not seen.
+CREATE TABLE wordings (
+  revision INTEGER PRIMARY KEY AUTOINCREMENT,
+  cardId TEXT NOT NULL UNIQUE REFERENCES cards (id) ON DELETE CASCADE
+);
+CREATE TRIGGER wordingAdded AFTER INSERT ON cards BEGIN
+  INSERT INTO wordings (cardId) VALUES (new.id);
+END;
+CREATE TRIGGER wordingChanged AFTER UPDATE OF phrase, lang, tokens ON cards BEGIN
+  DELETE FROM wordings WHERE cardId = new.id;
+  INSERT INTO wordings (cardId) VALUES (new.id);
+END;
 `;

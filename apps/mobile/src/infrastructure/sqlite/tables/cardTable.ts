@@ -3,6 +3,7 @@ import type { CardTable } from '@/domain/ports/cardTable';
 
 import type { Sql } from '../sql';
 import { type Columns, sqlRows } from '../sqlRows';
+import { studyQueries } from './studyQueries';
 
 export const cardColumns: Columns<Card> = {
   id: 'plain',
@@ -17,6 +18,7 @@ export const cardColumns: Columns<Card> = {
   lapses: 'plain',
   learningSteps: 'plain',
   lastReview: 'plain',
+  lastReviewDay: 'plain',
   lastGrade: 'plain',
   settledAt: 'plain',
   returnCount: 'plain',
@@ -47,5 +49,5 @@ export const cardColumns: Columns<Card> = {
 };
 
 export function cardTable(sql: Sql): CardTable {
-  return sqlRows<Card>(sql, 'cards', cardColumns);
+  return { ...sqlRows<Card>(sql, 'cards', cardColumns), ...studyQueries(sql) };
 }

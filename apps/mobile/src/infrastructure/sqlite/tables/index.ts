@@ -2,6 +2,7 @@ import type { Tables } from '@/domain/ports/store';
 
 import type { Sql } from '../sql';
 import { cardTable } from './cardTable';
+import { resetTable, returnTable, reviewTable } from './historyTables';
 import { segmentTable, sessionTable } from './sessionTables';
 
 export function tablesOn(sql: Sql): Tables {
@@ -9,5 +10,8 @@ export function tablesOn(sql: Sql): Tables {
     sessions: sessionTable(sql),
     segments: segmentTable(sql),
     cards: cardTable(sql),
+    reviews: reviewTable(sql),
+    resets: resetTable(sql),
+    returns: returnTable(sql),
   };
 }

@@ -1,0 +1,16 @@
+import type { Wording } from '../returns/wording';
+
+export interface DeckTotals {
+  cardCount: number;
+  settledCount: number;
+}
+
+/** What Review, Home and the matcher ask of the cards. */
+export interface StudyQueries {
+  countDue(before: number): Promise<number>;
+  /** Most returned first, then longest due. A card waits for its step unless no other is left. */
+  nextDueId(now: number, before: number): Promise<string | null>;
+  totals(): Promise<DeckTotals>;
+  /** The cards that were added or reworded after `revision`, in that order. */
+  wordingsAfter(revision: number, limit: number): Promise<(Wording & { revision: number })[]>;
+}

@@ -1,0 +1,37 @@
+import { counted } from './counted';
+
+export const review = {
+  clear: 'Deck is clear for today.',
+  clearDetail: 'Keep listening: the phrases you study turn gold when you hear them again.',
+  reviewed: (count: number) => `${counted(count, 'review')} done`,
+  toHome: 'Back to Home',
+  progress: 'Today’s reviews',
+  showAnswer: 'Show answer',
+  grades: { 1: 'Again', 2: 'Hard', 3: 'Good', 4: 'Easy' },
+  settles: 'Settles',
+  undo: 'Undo last grade',
+  openCard: 'Open card',
+  settledNow: (phrase: string) => `Settled: ${phrase}. It won’t be tested again.`,
+  minutes: (count: number) => `${count} min`,
+  days: (count: number) => counted(count, 'day'),
+  months: (count: number) => `${count} mo`,
+  years: (count: number) => `${count} yr`,
+  states: {
+    new: 'New',
+    learning: 'Learning',
+    review: 'Review',
+    relearning: 'Relearning',
+    settled: 'Settled',
+  },
+  schedule: {
+    title: 'Study',
+    state: 'State',
+    due: 'Next review',
+    today: 'Today',
+    never: 'None',
+    stability: 'Memory lasts',
+    difficulty: 'Difficulty',
+    reps: 'Reviews',
+    lapses: 'Lapses',
+  },
+};

@@ -1,0 +1,36 @@
+import type { Strings } from '..';
+
+export const returns: Strings['returns'] = {
+  cameBack: (...phrases) => `再会：${phrases.join('、')}`,
+  times: (count) => `${count}回再会`,
+  after: (days) => (days > 0 ? `${days}日ぶりに再会` : '同じ日に再会'),
+  history: 'ゴールドの記録',
+  saved: '保存',
+  needsReview: '一度復習すると、次に聞いたときにゴールドになります。',
+  waiting: '別の会話で聞くと、ゴールドになります。',
+  showEarlier: (count) => `以前の再会${count}件を表示`,
+  notIt: 'これは違う',
+  notItTitle: 'この再会を取り消しますか？',
+  notItDetail: '記録とゴールドが消え、復習の予定も再会がなかった状態に戻ります。',
+  remove: '再会を取り消す',
+  settling: {
+    title: '定着まで',
+    hasReturned: (count, needed) => `再会：${count} / ${needed}回`,
+    isStable: (days, needed) => `記憶の持続：${days} / ${needed}日`,
+    wasRecalled: '直前の評価が「正解」か「簡単」',
+    met: '達成',
+    unmet: '未達成',
+    done: '定着',
+    doneDetail: 'しっかり覚えていて、実際の会話でも出会っています。もう出題されません。',
+  },
+  calendar: {
+    monthPattern: 'y年M月',
+    dayPattern: 'M月d日（E）',
+    previous: '前の月',
+    next: '次の月',
+    summary: (count, days) => `再会${count}回・${days}日`,
+    dayLabel: (date, count) => `${date}：再会${count}回`,
+    empty: 'この月の再会はありません。',
+    emptyDetail: '学んだフレーズを聞いた日が、ゴールドになります。',
+  },
+};

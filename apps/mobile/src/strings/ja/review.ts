@@ -1,0 +1,37 @@
+import type { Strings } from '..';
+
+export const review: Strings['review'] = {
+  clear: '今日の復習は終わりです。',
+  clearDetail: '学んだフレーズを会話でもう一度聞くと、ゴールドになります。',
+  reviewed: (count) => `${count}回復習しました`,
+  toHome: 'ホームに戻る',
+  progress: '今日の復習',
+  showAnswer: '答えを見る',
+  grades: { 1: '忘れた', 2: '難しい', 3: '正解', 4: '簡単' },
+  settles: '定着',
+  undo: '直前の評価を取り消す',
+  openCard: 'カードを開く',
+  settledNow: (phrase) => `「${phrase}」が定着しました。もう出題されません。`,
+  minutes: (count) => `${count}分`,
+  days: (count) => `${count}日`,
+  months: (count) => `${count}か月`,
+  years: (count) => `${count}年`,
+  states: {
+    new: '新規',
+    learning: '学習中',
+    review: '復習',
+    relearning: '再学習',
+    settled: '定着',
+  },
+  schedule: {
+    title: '学習状況',
+    state: '状態',
+    due: '次の復習',
+    today: '今日',
+    never: 'なし',
+    stability: '記憶の持続',
+    difficulty: '難易度',
+    reps: '復習回数',
+    lapses: '忘れた回数',
+  },
+};

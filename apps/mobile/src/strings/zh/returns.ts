@@ -1,0 +1,36 @@
+import type { Strings } from '..';
+
+export const returns: Strings['returns'] = {
+  cameBack: (...phrases) => `重逢：${phrases.join('、')}`,
+  times: (count) => `重逢 ${count} 次`,
+  after: (days) => (days > 0 ? `时隔 ${days} 天重逢` : '当天重逢'),
+  history: '金色记录',
+  saved: '保存',
+  needsReview: '复习一次后，再听到它就会变成金色。',
+  waiting: '在别的对话中听到它时，就会变成金色。',
+  showEarlier: (count) => `显示更早的 ${count} 次重逢`,
+  notIt: '不是这个',
+  notItTitle: '移除这次重逢？',
+  notItDetail: '这条记录和金色标记会被移除，复习安排也会恢复到没有这次重逢时的样子。',
+  remove: '移除重逢',
+  settling: {
+    title: '距离掌握',
+    hasReturned: (count, needed) => `重逢：${count} / ${needed} 次`,
+    isStable: (days, needed) => `记忆保持：${days} / ${needed} 天`,
+    wasRecalled: '上次评分为“记得”或“简单”',
+    met: '已达成',
+    unmet: '未达成',
+    done: '已掌握',
+    doneDetail: '你已经记牢了它，也在真实对话中遇到过。以后不再测试。',
+  },
+  calendar: {
+    monthPattern: 'y年M月',
+    dayPattern: 'M月d日 EEEE',
+    previous: '上个月',
+    next: '下个月',
+    summary: (count, days) => `${days} 天里重逢 ${count} 次`,
+    dayLabel: (date, count) => `${date}：重逢 ${count} 次`,
+    empty: '这个月没有重逢。',
+    emptyDetail: '听到学过的短语的那一天，会变成金色。',
+  },
+};

@@ -1,0 +1,37 @@
+import type { Strings } from '..';
+
+export const review: Strings['review'] = {
+  clear: '今天的卡片都复习完了。',
+  clearDetail: '继续听吧：学过的短语再次出现时会变成金色。',
+  reviewed: (count) => `已复习 ${count} 次`,
+  toHome: '返回首页',
+  progress: '今日复习',
+  showAnswer: '显示答案',
+  grades: { 1: '忘了', 2: '困难', 3: '记得', 4: '简单' },
+  settles: '掌握',
+  undo: '撤销上次评分',
+  openCard: '打开卡片',
+  settledNow: (phrase) => `已掌握“${phrase}”，以后不再测试。`,
+  minutes: (count) => `${count}分钟`,
+  days: (count) => `${count}天`,
+  months: (count) => `${count}个月`,
+  years: (count) => `${count}年`,
+  states: {
+    new: '新卡',
+    learning: '学习中',
+    review: '复习',
+    relearning: '重学中',
+    settled: '已掌握',
+  },
+  schedule: {
+    title: '学习进度',
+    state: '状态',
+    due: '下次复习',
+    today: '今天',
+    never: '无',
+    stability: '记忆保持',
+    difficulty: '难度',
+    reps: '复习次数',
+    lapses: '遗忘次数',
+  },
+};
