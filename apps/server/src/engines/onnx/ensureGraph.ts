@@ -12,10 +12,12 @@ export const WEIGHTS_FILE = 'model.safetensors';
 export interface GraphRecipe {
   /** Part of the file's name. Change its version number whenever the graph changes. */
   name: string;
-  /** A module that exports `buildGraph(weights: Weights, modelFolder: string): Graph`. */
+  /** A module that exports `buildGraph(weights, modelFolder, part): Graph`. */
   moduleUrl: URL;
   /** Holds `model.safetensors`. It may be read-only. */
   modelFolder: string;
+  /** Which graph, where one module builds several. */
+  part?: number;
 }
 
 /**
@@ -23,7 +25,7 @@ export interface GraphRecipe {
  * the writing, since it takes a gigabyte that a server would never hand back.
  */
 export async function ensureGraph(recipe: GraphRecipe, { modelsDir }: ModelStore): Promise<string> {
-  const { name, moduleUrl, modelFolder } = recipe;
+  const { name, moduleUrl, modelFolder, part } = recipe;
   const { size, mtimeMs } = await stat(join(modelFolder, WEIGHTS_FILE));
   const source = createHash('sha256').update(`${size} ${mtimeMs}`).digest('hex').slice(0, 12);
   const path = join(modelsDir, 'graphs', `${name}-${source}.onnx`);
@@ -31,7 +33,7 @@ export async function ensureGraph(recipe: GraphRecipe, { modelsDir }: ModelStore
 
   console.log(`Preparing ${name}`);
   await mkdir(dirname(path), { recursive: true });
-  const config: GraphWriterConfig = { moduleUrl: moduleUrl.href, modelFolder, path };
+  const config: GraphWriterConfig = { moduleUrl: moduleUrl.href, modelFolder, part, path };
   const writer = new EngineProcess({
     name: `model in ${modelFolder}`,
     moduleUrl: new URL('./graphWriter.ts', import.meta.url),

@@ -9,6 +9,7 @@ import { openSafetensors, type Weights } from './safetensors';
 export interface GraphWriterConfig {
   moduleUrl: string;
   modelFolder: string;
+  part?: number;
   path: string;
 }
 
@@ -16,12 +17,13 @@ export interface GraphWriterConfig {
 export async function load({
   moduleUrl,
   modelFolder,
+  part,
   path,
 }: GraphWriterConfig): Promise<EngineMethods> {
   const { buildGraph } = (await import(moduleUrl)) as {
-    buildGraph(weights: Weights, modelFolder: string): Graph;
+    buildGraph(weights: Weights, modelFolder: string, part?: number): Graph;
   };
-  const graph = buildGraph(openSafetensors(join(modelFolder, WEIGHTS_FILE)), modelFolder);
+  const graph = buildGraph(openSafetensors(join(modelFolder, WEIGHTS_FILE)), modelFolder, part);
   const unfinished = `${path}.${process.pid}.part`;
   await writeFile(unfinished, graph.encode(), { flush: true });
   await rename(unfinished, path);

@@ -1,0 +1,39 @@
+import type { Hint, Lang } from '@lts/protocol';
+
+/** What an earlier pass over the same utterance read. Only the recogniser knows its tokens. */
+export interface Draft {
+  lang: Lang;
+  tokens: number[];
+}
+
+export interface RecognitionJob {
+  samples: Int16Array;
+  /** How many of the samples come before the speech ends. */
+  speechLength: number;
+  langs: Lang[];
+  /** The language of the line before, which settles a close call. */
+  previousLang?: Lang;
+  hints: Hint[];
+  draft?: Draft;
+  /** A partial is made quickly, and gives way to all other work. */
+  isPartial: boolean;
+  wantsEnglish: boolean;
+}
+
+export interface Transcript extends Draft {
+  text: string;
+  /** The mean log-probability of its tokens. */
+  confidence: number;
+  /** The model's own estimate, from 0 to 1, that nobody spoke. */
+  noSpeech: number;
+}
+
+export interface Recognition {
+  transcript: Promise<Transcript>;
+  /** Follows the transcript. Null if it was not wanted, or the line is English. */
+  english: Promise<string | null>;
+}
+
+export interface Recogniser {
+  recognise(job: RecognitionJob, signal: AbortSignal): Recognition;
+}
