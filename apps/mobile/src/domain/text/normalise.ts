@@ -17,6 +17,12 @@ export interface NormalisedText {
 
 const remembered = new Map<string, string>();
 
+export function foldKana(text: string): string {
+  return text.replace(KATAKANA, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
+  );
+}
+
 function fold(character: string): string {
   let folded = remembered.get(character);
   if (folded === undefined) {
@@ -25,8 +31,8 @@ function fold(character: string): string {
       .replace('´', '')
       .normalize('NFKC')
       .toLowerCase()
-      .replace(DROPPED, '')
-      .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+      .replace(DROPPED, '');
+    folded = foldKana(folded);
     if (remembered.size < MOST_REMEMBERED) remembered.set(character, folded);
   }
   return folded;
