@@ -1,0 +1,84 @@
+import type { Lang, PartOfSpeech, Span, Token } from '@lts/protocol';
+
+import { selectableWords } from '../cards/words';
+import { normalise, type NormalisedText, normaliseWithOffsets } from '../text/normalise';
+import type { TokenisedText } from './wording';
+
+/** A stretch of normalised text. A `Span` is one of the original. */
+export interface Range {
+  from: number;
+  to: number;
+}
+
+/** `text`, `lemma` and `reading` are normalised. */
+export interface Word extends Range {
+  text: string;
+  /** As it stands in the original. */
+  written: string;
+  lemma: string;
+  reading: string;
+  pos: PartOfSpeech;
+}
+
+/** A line or a phrase, ready for matching. */
+export interface Analysis extends NormalisedText {
+  lang: Lang;
+  original: string;
+  /** False where the words are only a guess from the script. */
+  hasTokens: boolean;
+  words: Word[];
+  /** For each unit of `text`, the index of its word, or -1. */
+  wordIndexes: number[];
+}
+
+function roughTokens(source: TokenisedText): Token[] {
+  return selectableWords(source).map((span) => ({ ...span, lemma: '', reading: '', pos: 'other' }));
+}
+
+export function analyse(source: TokenisedText): Analysis {
+  const { text, starts, ends } = normaliseWithOffsets(source.text);
+  const hasTokens = source.tokens.length > 0;
+  const words: Word[] = [];
+  const wordIndexes = new Array<number>(text.length).fill(-1);
+  let to = 0;
+  for (const token of hasTokens ? source.tokens : roughTokens(source)) {
+    while (to < text.length && starts[to]! < token.start) to++;
+    const from = to;
+    while (to < text.length && starts[to]! < token.end) wordIndexes[to++] = words.length;
+    if (to === from) continue;
+    const written = source.text.slice(token.start, token.end);
+    const wordText = text.slice(from, to);
+    const folded = (value: string): string =>
+      value === written || value === wordText ? wordText : value && normalise(value);
+    words.push({
+      from,
+      to,
+      text: wordText,
+      written,
+      lemma: folded(token.lemma) || wordText,
+      reading: folded(token.reading),
+      pos: token.pos,
+    });
+  }
+  const { lang, text: original } = source;
+  return { lang, original, text, starts, ends, hasTokens, words, wordIndexes };
+}
+
+export function wordAt({ words, wordIndexes }: Analysis, position: number): Word | undefined {
+  return words[wordIndexes[position] ?? -1];
+}
+
+/** The words that a range touches. */
+export function wordsIn({ words, wordIndexes }: Analysis, { from, to }: Range): Word[] {
+  const [first, last] = [wordIndexes[from]!, wordIndexes[to - 1]!];
+  return first < 0 || last < 0 ? [] : words.slice(first, last + 1);
+}
+
+/** The spaces and punctuation that were dropped just before a position. */
+export function gapBefore({ original, starts, ends }: Analysis, position: number): string {
+  return original.slice(ends[position - 1] ?? 0, starts[position]);
+}
+
+export function spanOf({ starts, ends }: Analysis, { from, to }: Range): Span {
+  return { start: starts[from]!, end: ends[to - 1]! };
+}

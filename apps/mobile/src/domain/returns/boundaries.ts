@@ -1,0 +1,64 @@
+import { type Analysis, gapBefore, type Range, type Word, wordAt } from './analysis';
+import type { LanguageRules } from './languages/languageRules';
+import { isSpeltAlike, splitsContraction } from './latinWords';
+
+const SENTENCE_END = /[!?。｡！？\n]|(?:^|[^.．])[.．](?![.．])/;
+const PAUSE = /[,;:、，；：､—()（）]/;
+const ABBREVIATION = /^(?:[a-z]|mrs?|ms|dr|st|vs|prof)$/;
+
+function endsSentence(text: Analysis, position: number): boolean {
+  const gap = gapBefore(text, position);
+  if (!SENTENCE_END.test(gap)) return false;
+  const before = wordAt(text, position - 1);
+  return (
+    !gap.startsWith('.') || !before || (before.to === position && !ABBREVIATION.test(before.text))
+  );
+}
+
+function hasPause(text: Analysis, words: Word[]): boolean {
+  return words
+    .slice(1)
+    .some(({ from }) => PAUSE.test(gapBefore(text, from)) || endsSentence(text, from));
+}
+
+/** Whether the words heard run over a comma or a full stop, and the phrase has none. */
+export function crossesPause(phrase: Analysis, line: Analysis, heard: Word[]): boolean {
+  return hasPause(line, heard) && !hasPause(phrase, phrase.words);
+}
+
+function crossesSentenceEnd(phrase: Analysis, line: Analysis, { from, to }: Range): boolean {
+  for (let at = from + 1; at < to; at++) {
+    if (line.starts[at] === line.ends[at - 1] || !endsSentence(line, at)) continue;
+    const own = gapBefore(phrase, at - from);
+    if (!SENTENCE_END.test(own) && !PAUSE.test(own)) return true;
+  }
+  return false;
+}
+
+function cutsWord(line: Analysis, { from, to }: Range, rules: LanguageRules): boolean {
+  // One character, such as ㈱, may stand for several.
+  if (line.starts[from] === line.starts[from - 1] || line.starts[to] === line.starts[to - 1]) {
+    return true;
+  }
+  const isCut = (word: Word | undefined): boolean =>
+    !!word &&
+    (word.from < from || word.to > to) &&
+    !rules.standsInside(word, { from: Math.max(from, word.from), to: Math.min(to, word.to) });
+  return isCut(wordAt(line, from)) || isCut(wordAt(line, to - 1));
+}
+
+/** The range holds the phrase's letters. This says whether it also holds the phrase. */
+export function standsInLine(
+  phrase: Analysis,
+  line: Analysis,
+  range: Range,
+  rules: LanguageRules,
+): boolean {
+  return (
+    !cutsWord(line, range, rules) &&
+    !splitsContraction(line, range) &&
+    !crossesSentenceEnd(phrase, line, range) &&
+    isSpeltAlike(phrase, line, range) &&
+    !rules.isOtherWord(phrase, line, range)
+  );
+}

@@ -1,0 +1,32 @@
+import type { Analysis, Range, Word } from '../analysis';
+
+/** Another way of writing a text, in which two spellings of one phrase come out alike. */
+export interface Respelling {
+  text: string;
+  /** Where a range of this text lies in the line; null if it has no place there. */
+  place(range: Range): Range | null;
+}
+
+/** How a language's phrases change with tense and number. */
+export interface Inflection {
+  /** The phrase's words, without the endings that any other may replace. */
+  core(words: Word[]): Word[];
+  /** Any two forms of one word have a key in common. */
+  keys(word: Word): string[];
+  /** Whether the words heard are the core in some form. Both lists are of one length. */
+  isForm(core: Word[], heard: Word[], phrase: Analysis): boolean;
+  /** The last word of the ending that follows the word at `index`; `index` itself if none does. */
+  lastOfEnding(line: Analysis, index: number): number;
+}
+
+export interface LanguageRules {
+  /** Whether `part` of a longer word still stands for itself, as 会議 does in 会議室. */
+  standsInside(word: Word, part: Range): boolean;
+  /** Whether the same letters are plainly something else here. */
+  isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean;
+  respelling?: {
+    of(text: Analysis): Respelling;
+    isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean;
+  };
+  inflection?: Inflection;
+}
