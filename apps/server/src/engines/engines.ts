@@ -84,6 +84,8 @@ export interface TranslationJob {
   targetLang: Lang;
   /** The lines before a live line, or the line around a phrase. */
   context: string[];
+  /** The context that the stream's next line will have, for the translator to read while idle. */
+  nextContext?: string[];
   /** Live work goes ahead of card work. */
   isLive: boolean;
   signal?: AbortSignal;

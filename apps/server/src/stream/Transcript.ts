@@ -8,12 +8,23 @@ import { withinTime } from './withinTime';
 const MAX_ANALYSIS_MS = 2000;
 const MIN_CONTEXT_LINES = 2;
 const MAX_CONTEXT_LINES = 6;
-const MAX_CONTEXT_LENGTH = 600;
+const MAX_CONTEXT_LENGTH = 400;
+
+/**
+ * The context grows and is then cut back. A window that slid with each line would change the start
+ * of every prompt, and the translator could reuse none of its cache.
+ */
+function contextAfter(context: string[], line: string): string[] {
+  const lines = [...context, line];
+  const fits = (kept: string[]): boolean =>
+    kept.length <= MAX_CONTEXT_LINES && kept.join('').length <= MAX_CONTEXT_LENGTH;
+  return [lines, lines.slice(-MIN_CONTEXT_LINES), [line]].find(fits) ?? [];
+}
 
 /** Sends one stream's lines in spoken order, each final followed by its translations. */
 export class Transcript {
   private lastSent = Promise.resolve();
-  private previousLines: string[] = [];
+  private context: string[] = [];
   private readonly translating = new Set<AbortController>();
   private readonly unfinished = new Set<Promise<unknown>>();
 
@@ -44,7 +55,7 @@ export class Transcript {
       this.unfinished.add(translation);
       void translation.then(() => this.unfinished.delete(translation));
     }
-    this.remember(text);
+    this.context = contextAfter(this.context, text);
   }
 
   /** Resolves once every line so far has gone out with its translations. */
@@ -77,7 +88,8 @@ export class Transcript {
         text,
         lang,
         targetLang,
-        previousLines: this.previousLines,
+        context: this.context,
+        nextContext: contextAfter(this.context, text),
         toEnglish,
         onDraft: (draft) => void sendAfterLine({ text: draft, by: 'model', isFinal: false }),
         signal: controller.signal,
@@ -86,16 +98,5 @@ export class Transcript {
     );
     this.translating.delete(controller);
     await sendAfterLine({ ...result, isFinal: true });
-  }
-
-  /**
-   * The context grows and is then cut back. A window that slid with each line would change the
-   * start of every prompt, and the translator could reuse none of its cache.
-   */
-  private remember(text: string): void {
-    const lines = [...this.previousLines, text];
-    const fits = (kept: string[]): boolean =>
-      kept.length <= MAX_CONTEXT_LINES && kept.join('').length <= MAX_CONTEXT_LENGTH;
-    this.previousLines = [lines, lines.slice(-MIN_CONTEXT_LINES), [text]].find(fits) ?? [];
   }
 }

@@ -10,7 +10,8 @@ type Translation = Pick<TranslationMessage, 'text' | 'by'>;
 type LadderEngines = Pick<Engines, 'translator' | 'lexicon'>;
 
 export interface LineToTranslate extends Translatable {
-  previousLines: string[];
+  context: string[];
+  nextContext: string[];
   toEnglish(): Promise<string | null>;
   /** Receives all that the translator has written so far. */
   onDraft(text: string): void;
@@ -26,12 +27,13 @@ async function askTranslator(
   if (translator.state() !== 'ready') return null;
   const ranAway = new AbortController();
   const signal = AbortSignal.any([timeUp, ranAway.signal, line.signal]);
-  const { text, lang, targetLang, previousLines } = line;
+  const { text, lang, targetLang, context, nextContext } = line;
   return translator.translate({
     text,
     lang,
     targetLang,
-    context: previousLines,
+    context,
+    nextContext,
     isLive: true,
     signal,
     onText: (draft) => {

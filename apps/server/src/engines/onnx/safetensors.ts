@@ -39,7 +39,12 @@ function halfToFloat(bits: number): number {
 function toFloats(dtype: string, bytes: ArrayBuffer): Float32Array {
   if (dtype === 'F32') return new Float32Array(bytes);
   if (dtype === 'F16') return new Float32Array(new Uint16Array(bytes)).map(halfToFloat);
-  throw new Error(`Weights of type ${dtype} are not supported; F32 and F16 are.`);
+  if (dtype === 'BF16') {
+    return new Float32Array(
+      new Uint32Array(new Uint16Array(bytes)).map((bits) => bits << 16).buffer,
+    );
+  }
+  throw new Error(`Weights of type ${dtype} are not supported; F32, F16 and BF16 are.`);
 }
 
 /** Tensors are read when asked for, so the whole file is never in memory. */
