@@ -4,6 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SessionUpkeep } from '@/features/sessions/components/SessionUpkeep';
+import { CardUpkeep } from '@/features/cards/components/CardUpkeep';
+import { CardSheetHost } from '@/features/cards/components/sheet/CardSheetHost';
 import { Launch } from '@/features/shell/components/Launch';
 import { Routes } from '@/features/shell/components/Routes';
 import { Toasts } from '@/features/shell/components/Toasts';
@@ -14,7 +17,11 @@ export default function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <StatusBar style="dark" />
       <Launch adapters={adapters}>
-        <Routes />
+        <CardSheetHost>
+          <Routes />
+        </CardSheetHost>
+        <CardUpkeep />
+        <SessionUpkeep />
         <Toasts />
       </Launch>
     </GestureHandlerRootView>

@@ -5,6 +5,8 @@ export interface Profile {
   isOnboarded: boolean;
   nativeLang: Lang;
   sourceLangs: Lang[];
+  /** The other half's language in the last Face-to-face. */
+  partnerLang?: Lang;
   /** With no trailing slash. Empty on a phone that has not been given one. */
   serverAddress: string;
   syncEnabled: boolean;

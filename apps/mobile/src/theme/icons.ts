@@ -1,6 +1,7 @@
 /** Feather glyphs, named for what they mean here. */
 export const glyphs = {
   account: 'user',
+  ai: 'zap',
   back: 'chevron-left',
   balance: 'clock',
   calendar: 'calendar',
@@ -9,17 +10,22 @@ export const glyphs = {
   credits: 'info',
   deck: 'layers',
   delete: 'trash-2',
+  dictionary: 'book',
   edit: 'edit-2',
   export: 'upload',
   faceToFace: 'users',
+  fold: 'chevron-up',
   forward: 'chevron-right',
   gold: 'star',
   home: 'home',
   import: 'download',
   language: 'globe',
+  latest: 'arrow-down',
+  link: 'link',
   listen: 'mic',
   membership: 'award',
   menu: 'menu',
+  muted: 'volume-x',
   offline: 'wifi-off',
   pause: 'pause',
   play: 'play',
@@ -29,6 +35,7 @@ export const glyphs = {
   retry: 'refresh-cw',
   review: 'book-open',
   save: 'bookmark',
+  scene: 'image',
   search: 'search',
   server: 'server',
   sessions: 'message-square',
@@ -39,6 +46,8 @@ export const glyphs = {
   stop: 'square',
   undo: 'rotate-ccw',
   unmet: 'circle',
+  unfold: 'chevron-down',
+  waiting: 'clock',
 } as const;
 
 export type Glyph = keyof typeof glyphs;

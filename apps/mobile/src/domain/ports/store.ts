@@ -1,11 +1,12 @@
 import type { CardTable } from './cardTable';
 import type { ResetTable, ReturnTable, ReviewTable } from './historyTables';
-import type { SegmentTable, SessionTable } from './sessionTables';
+import type { SegmentTable, SessionTable, ShareLinkTable } from './sessionTables';
 
 /** Each key is also the name of its SQL table. */
 export interface Tables {
   sessions: SessionTable;
   segments: SegmentTable;
+  shareLinks: ShareLinkTable;
   cards: CardTable;
   reviews: ReviewTable;
   resets: ResetTable;

@@ -35,3 +35,26 @@ export interface Segment {
   /** Speech may have been missed just before this line. */
   followsGap: boolean;
 }
+
+export interface SessionSummary extends Session {
+  /** Of the cards saved from it. */
+  phraseCount: number;
+}
+
+export interface ShareLink {
+  id: string;
+  sessionId: string;
+  /** The server that holds the text, which may no longer be the one in Settings. */
+  serverAddress: string;
+  url: string;
+  createdAt: number;
+  /** Asked for; the server may not have been told yet. */
+  revoked: boolean;
+}
+
+/** A new Session is named for this. Its words would be a worse name, since cards quote and sync it. */
+export function partOfDay(time: number): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date(time).getHours();
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}

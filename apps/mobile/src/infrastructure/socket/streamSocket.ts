@@ -3,6 +3,7 @@ import { MAX_FRAME_BYTES, type ServerMessage, serverMessageSchema } from '@lts/p
 import type { OpenStreamSocket } from '@/domain/ports/streamSocket';
 
 const MAX_FRAME_SAMPLES = MAX_FRAME_BYTES / Int16Array.BYTES_PER_ELEMENT;
+const MAX_UNSENT_BYTES = 10 * MAX_FRAME_BYTES;
 
 /** What this app does not know, such as a newer server's additions, is passed over. */
 function readMessage(data: unknown): ServerMessage | undefined {
@@ -27,6 +28,8 @@ export function streamSocketsOver(Socket: typeof WebSocket): OpenStreamSocket {
     return {
       send: (message) => socket.send(JSON.stringify(message)),
       sendAudio(samples) {
+        // A link too slow for speech would pile up audio, and lines would come ever later.
+        if (socket.bufferedAmount > MAX_UNSENT_BYTES) return events.onClose();
         for (let at = 0; at < samples.length; at += MAX_FRAME_SAMPLES) {
           socket.send(samples.slice(at, at + MAX_FRAME_SAMPLES));
         }

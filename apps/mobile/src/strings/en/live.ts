@@ -13,7 +13,6 @@ export const live = {
   resume: 'Resume',
   stop: 'Stop',
   timeLeft: (time: string) => `${time} left`,
-  timeUsed: (time: string) => `${time} used`,
   lowTime: { fiveMinutes: 'Less than 5 minutes left.', oneMinute: 'Less than 1 minute left.' },
   ranOut: 'Your time has run out. The conversation is saved.',
   offer: {

@@ -15,7 +15,6 @@ export const live: Strings['live'] = {
   resume: '再開',
   stop: '終了',
   timeLeft: (time) => `残り ${time}`,
-  timeUsed: (time) => `使用 ${time}`,
   lowTime: { fiveMinutes: '残り5分を切りました。', oneMinute: '残り1分を切りました。' },
   ranOut: '残り時間がなくなりました。会話は保存されています。',
   offer: {

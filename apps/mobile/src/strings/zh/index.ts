@@ -7,3 +7,6 @@ export { home } from './home';
 export { recap } from './recap';
 export { returns } from './returns';
 export { review } from './review';
+export { cards } from './cards';
+export { sessions } from './sessions';
+export { deck } from './deck';

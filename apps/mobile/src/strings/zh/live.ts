@@ -15,7 +15,6 @@ export const live: Strings['live'] = {
   resume: '继续',
   stop: '结束',
   timeLeft: (time) => `剩余 ${time}`,
-  timeUsed: (time) => `已用 ${time}`,
   lowTime: { fiveMinutes: '剩余时长不足5分钟。', oneMinute: '剩余时长不足1分钟。' },
   ranOut: '时长已用完，对话已保存。',
   offer: {

@@ -1,4 +1,8 @@
 export const queryKeys = {
+  sessions: (limit: number) => ['sessions', limit],
+  session: (id: string, lineId?: string) => ['session', id, lineId],
+  sessionLines: (id: string, page: number) => ['sessionLines', id, page],
+  shareLinks: (sessionId?: string) => (sessionId ? ['shareLinks', sessionId] : ['shareLinks']),
   health: (address: string) => ['health', address],
   keptBalance: (address: string) => ['keptBalance', address],
   serverBalance: (address: string) => ['serverBalance', address],
@@ -7,4 +11,9 @@ export const queryKeys = {
   returnsOfCard: (cardId: string) => ['returnsOfCard', cardId],
   goldMonth: (firstDay: string, chosenDay: string | null) => ['goldMonth', firstDay, chosenDay],
   recap: (firstDay: string) => ['recap', firstDay],
+  sheetCard: (cardId: string) => ['sheetCard', cardId],
+  surroundings: (segmentId: string) => ['surroundings', segmentId],
+  savedSpans: (sessionId: string) => ['savedSpans', sessionId],
+  deckRows: (filter: string, search: string) => ['deckRows', filter, search],
+  deckCounts: (search: string) => ['deckCounts', search],
 };

@@ -26,6 +26,17 @@ CREATE TABLE segments (
   followsGap INTEGER NOT NULL
 );
 CREATE INDEX segmentsBySession ON segments (sessionId, tStartMs);
+CREATE INDEX segmentsUntranslated ON segments (sessionId)
+  WHERE translationLang IS NOT NULL AND translationBy IS NULL;
+
+CREATE TABLE shareLinks (
+  id TEXT PRIMARY KEY NOT NULL,
+  sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+  serverAddress TEXT NOT NULL,
+  url TEXT NOT NULL,
+  createdAt INTEGER NOT NULL,
+  revoked INTEGER NOT NULL
+);
 
 -- The source ids are no foreign keys: a card outlives its Session, and syncs without it.
 CREATE TABLE cards (
@@ -69,9 +80,13 @@ CREATE TABLE cards (
   gloss TEXT,
   notes TEXT,
   explanation TEXT,
+  searchText TEXT NOT NULL,
   UNIQUE (lang, normPhrase)
 );
+CREATE INDEX cardsForDeck ON cards (createdAt, id, state, searchText);
 CREATE INDEX cardsBySession ON cards (sourceSessionId);
+CREATE INDEX cardsAsReturnedHints ON cards (returnCount, createdAt, lang, phrase);
+CREATE INDEX cardsAsNewHints ON cards (createdAt, lang, phrase);
 CREATE INDEX cardsInQueue ON cards (returnCount DESC, due, state) WHERE state != 'settled';
 CREATE INDEX cardsSettled ON cards (settledAt, state) WHERE state = 'settled';
 CREATE INDEX cardsBySaving ON cards (createdAt);

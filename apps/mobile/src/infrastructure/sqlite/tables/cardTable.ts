@@ -3,6 +3,8 @@ import type { CardTable } from '@/domain/ports/cardTable';
 
 import type { Sql } from '../sql';
 import { type Columns, sqlRows } from '../sqlRows';
+import { deckQueries, searchableWrites } from './deckQueries';
+import { sessionCardQueries } from './sessionCardQueries';
 import { studyQueries } from './studyQueries';
 
 export const cardColumns: Columns<Card> = {
@@ -49,5 +51,11 @@ export const cardColumns: Columns<Card> = {
 };
 
 export function cardTable(sql: Sql): CardTable {
-  return { ...sqlRows<Card>(sql, 'cards', cardColumns), ...studyQueries(sql) };
+  return {
+    ...sqlRows<Card>(sql, 'cards', cardColumns),
+    ...searchableWrites(sql, cardColumns),
+    ...deckQueries(sql, cardColumns),
+    ...studyQueries(sql),
+    ...sessionCardQueries(sql),
+  };
 }

@@ -1,0 +1,1 @@
+export { FaceToFaceScreen as default } from '@/features/live/screens/FaceToFaceScreen';
