@@ -9,11 +9,13 @@ import { watchConnectivity } from './device/connectivity';
 import { defaultServerAddress } from './device/defaultServerAddress';
 import { deviceIdFor } from './device/deviceId';
 import { onLeftForeground } from './device/foreground';
+import { images } from './files/images';
 import { createBackend } from './http/createBackend';
 import { createHttpClient } from './http/httpClient';
 import { audioInput } from './microphone/audioInput';
 import { createMicrophone } from './microphone/createMicrophone';
 import { streamSocketsOver } from './socket/streamSocket';
+import { deviceVoice } from './speech/deviceVoice';
 import { openDatabase } from './sqlite/openDatabase';
 import { openStore } from './sqlite/openStore';
 import { openKept } from './storage/kept';
@@ -46,6 +48,8 @@ export async function openServices(profile: Services['profile']): Promise<Servic
     secrets,
     profile,
     isOnline: await watchConnectivity(),
+    images,
+    deviceVoice,
     microphone: createMicrophone(audioInput),
     openStreamSocket: streamSocketsOver(WebSocket),
     onLeftForeground,

@@ -1,5 +1,7 @@
 import type { Profile } from '../profile';
 import type { Backend } from './backend';
+import type { DeviceVoice } from './deviceVoice';
+import type { Images } from './images';
 import type { Microphone } from './microphone';
 import type { Kept, KeyValues, Secrets, Watchable } from './storage';
 import type { Store } from './store';
@@ -14,6 +16,8 @@ export interface Services {
   secrets: Secrets;
   profile: Kept<Profile>;
   isOnline: Watchable<boolean>;
+  images: Images;
+  deviceVoice: DeviceVoice;
   microphone: Microphone;
   openStreamSocket: OpenStreamSocket;
   /** Told when a phone app goes to the background. Gives the function that ends this. */

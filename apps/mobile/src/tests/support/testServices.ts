@@ -10,6 +10,7 @@ import { streamSocketsOver } from '@/infrastructure/socket/streamSocket';
 import { openStore } from '@/infrastructure/sqlite/openStore';
 import { openKept } from '@/infrastructure/storage/kept';
 
+import { memoryImages } from './memoryImages';
 import { memorySql } from './memorySql';
 import { testMicrophone } from './testMicrophone';
 
@@ -60,6 +61,8 @@ export async function testServices({
     secrets,
     profile,
     isOnline: settable(true),
+    images: memoryImages(),
+    deviceVoice: { say: async () => {}, stop: async () => {} },
     microphone: testMicrophone(),
     openStreamSocket: streamSocketsOver(NodeWebSocket as never),
     onLeftForeground: () => () => {},

@@ -1,0 +1,81 @@
+import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { usePathname } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Scrim } from '@/components/Scrim';
+
+import { closeCard, openedCard } from '../../services/cardSheet';
+import { CardSheet } from './CardSheet';
+
+const SNAP_POINTS = ['100%'];
+const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+/** Leaves a strip of the screen behind in view, to show that it is still there. */
+const TOP_GAP = 40;
+
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
+  const fading = useAnimatedStyle(() => ({ opacity: animatedIndex.value + 1 }), [animatedIndex]);
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fading]}>
+      <Scrim onPress={closeCard} />
+    </Animated.View>
+  );
+}
+
+/** Lays the Card sheet over the screens. It stays mounted and measured, so that it opens at once. */
+export function CardSheetHost({ children }: { children: ReactNode }): ReactElement {
+  const opened = useStore(openedCard);
+  const sheet = useRef<BottomSheet>(null);
+  // The card stays drawn while the sheet slides away.
+  const [shown, setShown] = useState(opened);
+  if (opened && opened !== shown) setShown(opened);
+
+  const path = usePathname();
+  useEffect(closeCard, [path]);
+  useEffect(() => {
+    if (!opened) {
+      sheet.current?.close();
+      const timer = setTimeout(() => setShown(null), SLIDE.duration);
+      return () => clearTimeout(timer);
+    }
+    Keyboard.dismiss();
+    sheet.current?.expand();
+  }, [opened]);
+
+  return (
+    <>
+      <View
+        // Kept as a view of its own, or hiding it would move every screen to a new native parent.
+        collapsable={false}
+        aria-hidden={!!opened}
+        {...{ inert: !!opened }}
+        className="flex-1"
+      >
+        {children}
+      </View>
+      <BottomSheet
+        ref={sheet}
+        index={-1}
+        snapPoints={SNAP_POINTS}
+        topInset={useSafeAreaInsets().top + TOP_GAP}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        enablePanDownToClose
+        animationConfigs={SLIDE}
+        onClose={closeCard}
+        // By default the whole sheet is one slider to a screen reader, which hides its controls.
+        accessible={false}
+        accessibilityRole={null as never}
+        accessibilityLabel={null as never}
+        handleComponent={null}
+        backgroundComponent={null}
+        backdropComponent={shown ? Backdrop : undefined}
+      >
+        {shown && <CardSheet key={shown.cardId} {...shown} />}
+      </BottomSheet>
+    </>
+  );
+}

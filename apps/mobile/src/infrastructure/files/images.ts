@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
+
+import type { Images } from '@/domain/ports/images';
+
+const folder = new Directory(Paths.document, 'scenes');
+
+function existing(name: string): File | null {
+  const file = new File(folder, name);
+  return file.exists ? file : null;
+}
+
+export const images: Images = {
+  async write(files) {
+    folder.create({ idempotent: true });
+    for (const { name, bytes } of files) new File(folder, name).write(bytes);
+  },
+  read: async (name) => existing(name)?.bytes() ?? null,
+  async show(name) {
+    const file = existing(name);
+    return file && { uri: file.uri, release: () => undefined };
+  },
+  remove: async (names) => names.forEach((name) => existing(name)?.delete()),
+  // `Directory.list` would make a native object for each of thousands of files, on the JS thread.
+  names: async () => (folder.exists ? readDirectoryAsync(folder.uri) : []),
+  // The folder stays, since it carries the mark that keeps it out of backups.
+  eraseAll: async () => images.remove(await images.names()),
+};
