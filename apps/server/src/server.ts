@@ -23,6 +23,7 @@ import { sharePageRoutes, shareRoutes } from './routes/share';
 import { speakRoutes } from './routes/speak';
 import { streamRoutes } from './routes/stream';
 import { syncRoutes } from './routes/sync';
+import { wordRoutes } from './routes/words';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 export const MAX_REQUESTS_PER_MINUTE = 1200;
@@ -31,6 +32,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 const OPEN_ROUTES: Routes[] = [healthRoutes, deviceRoutes, sharePageRoutes, streamRoutes];
 /** These see `request.caller`. */
 const TOKEN_ROUTES: Routes[] = [
+  wordRoutes,
   balanceRoutes,
   explainRoutes,
   imageRoutes,

@@ -1,42 +1,53 @@
-import type { Lang, Span, Token } from '@lts/protocol';
+import type { Lang, PhraseInLine, TranslateRequest } from '@lts/protocol';
 
+import type { Lexicon } from '../engines';
 import { loadMeaning } from '../meaning/loadMeaning';
 import type { MeaningFiles } from '../meaning/prepareMeaning';
 import { Dictionary } from './dictionary/Dictionary';
-import { splitChinese } from './languages/chinese/splitChinese';
-import { loadEnglishSplitter } from './languages/english/splitEnglish';
-import { loadJapaneseSplitter } from './languages/japanese/splitJapanese';
-import { placeWords } from './languages/placeWords';
+import { Vocabulary } from './dictionary/Vocabulary';
+import { loadLanguages } from './languages/loadLanguages';
+import { describe } from './notes/describe';
+import { keyWords } from './notes/keyWords';
+import { lookUp, toToken } from './notes/lookUp';
+import { Wording } from './notes/Wording';
+import { Phrasebook } from './phrasebook/Phrasebook';
+import { Reader } from './Reader';
+import { Embedder } from './senses/Embedder';
+import { Equivalents } from './senses/Equivalents';
+import { suggestPhrase } from './suggest';
 
 export interface LexiconConfig {
   dictionaryPath: string;
   meaningFiles: MeaningFiles;
 }
 
+type Result<Name extends keyof Lexicon> = ReturnType<Lexicon[Name]>;
+
 export type LexiconMethods = {
-  analyse(input: { text: string; lang: Lang }): { tokens: Token[]; suggested: Span };
-  embed(texts: string[]): Promise<Float32Array[]>;
+  embed(texts: string[]): Result<'embed'>;
+  analyse(input: { text: string; lang: Lang }): Result<'analyse'>;
+  keyWords(input: { text: string; lang: Lang; readerLang: Lang }): Result<'keyWords'>;
+  lookUp(request: PhraseInLine): Result<'lookUp'>;
+  describe(request: TranslateRequest): Result<'describe'>;
 };
 
 export async function load(config: LexiconConfig): Promise<LexiconMethods> {
   const meaning = await loadMeaning(config.meaningFiles);
   const dictionary = new Dictionary(config.dictionaryPath);
-  const split = {
-    ja: loadJapaneseSplitter(dictionary),
-    en: loadEnglishSplitter(dictionary),
-    zh: (text: string) => splitChinese(text, dictionary),
-  };
+  const phrasebook = new Phrasebook();
+  const reader = new Reader(loadLanguages(dictionary, new Vocabulary(dictionary, phrasebook)));
+  const embedder = new Embedder(meaning);
+  const wording = new Wording(dictionary, new Equivalents(dictionary, phrasebook, embedder));
+  const tools = { embedder, wording };
   return {
-    embed: meaning.embed,
-    analyse: ({ text, lang }) => ({
-      tokens: placeWords(text, split[lang]).map(({ start, end, lemma, reading, pos }) => ({
-        start,
-        end,
-        lemma,
-        reading,
-        pos,
-      })),
-      suggested: { start: 0, end: text.length },
-    }),
+    embed: (texts) => meaning.embed(texts),
+    async analyse({ text, lang }) {
+      const { line, terms } = reader.readLine(text, lang);
+      return { tokens: line.words.map(toToken), suggested: suggestPhrase(line, terms) };
+    },
+    keyWords: ({ text, lang, readerLang }) =>
+      keyWords(reader.readLine(text, lang), readerLang, tools),
+    lookUp: async (request) => lookUp(reader.readPhrase(request)),
+    describe: (request) => describe(reader.readPhrase(request), request.nativeLang, tools),
   };
 }

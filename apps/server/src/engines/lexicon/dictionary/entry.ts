@@ -36,6 +36,8 @@ export interface Sense {
   uses?: number;
   /** Words for it in each language, where the phrasebook gives them. */
   equivalents?: Record<Lang, string[]>;
+  /** From the phrasebook's spoken phrases, not its everyday words. */
+  isSetPhrase?: boolean;
 }
 
 export interface Entry {
@@ -49,9 +51,25 @@ export interface Entry {
   literal?: string;
   /** EDICT's conjugation class, or the part-of-speech tag of a Chinese word. */
   wordClass?: string;
+  /** The verb that an English noun comes from. */
+  verb?: string;
 }
 
 /** An entry as a source gives it, with every spelling that finds it. */
 export interface SourceEntry extends Entry {
   spellings: string[];
+}
+
+const COMMON = 0.5;
+
+export function isCommon(entry: Entry): boolean {
+  return entry.commonness >= COMMON;
+}
+
+export function isIdiom(entry: Entry): boolean {
+  return entry.senses.some(({ usage }) => usage.includes('idiom') || usage.includes('proverb'));
+}
+
+export function isFromPhrasebook(entry: Entry): boolean {
+  return entry.senses.some((sense) => sense.equivalents);
 }

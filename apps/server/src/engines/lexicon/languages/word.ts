@@ -20,3 +20,9 @@ export function joined(words: Piece[], field: 'text' | 'reading' = 'text'): stri
 export function hasLetterOrDigit(text: string): boolean {
   return /[\p{L}\p{N}]/u.test(text);
 }
+
+/** Those that pass the test, or all of them where none does. */
+export function preferring<Item>(items: Item[], test: (item: Item) => boolean): Item[] {
+  const passing = items.filter(test);
+  return passing.length > 0 ? passing : items;
+}

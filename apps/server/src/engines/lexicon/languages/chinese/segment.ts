@@ -5,8 +5,8 @@ const RAREST_COST = 17.9;
 const COMMONNESS_WORTH = 11.5;
 const UNDEFINED_WORD_COST = 2;
 
-/** Splits a run of hanzi into the likeliest row of dictionary words. */
-export function segment(hanzi: string, dictionary: Dictionary): string[] {
+/** Splits a run of hanzi into the likeliest row of dictionary words, other than `barred`. */
+export function segment(hanzi: string, dictionary: Dictionary, barred = ''): string[] {
   const characters = [...hanzi];
   const best = Array.from({ length: characters.length + 1 }, () => ({ cost: 0, word: '' }));
   for (let start = characters.length - 1; start >= 0; start -= 1) {
@@ -14,7 +14,7 @@ export function segment(hanzi: string, dictionary: Dictionary): string[] {
     best[start] = { cost: RAREST_COST + best[start + 1]!.cost, word };
     for (let end = start + 1; dictionary.hasPrefix('zh', word); end += 1) {
       const [entry] = dictionary.find('zh', word);
-      if (entry) {
+      if (entry && word !== barred && (!barred || entry.senses.length > 0)) {
         const doubt = entry.senses.length > 0 ? 0 : UNDEFINED_WORD_COST;
         const cost = RAREST_COST - COMMONNESS_WORTH * entry.commonness + doubt + best[end]!.cost;
         if (cost <= best[start]!.cost) best[start] = { cost, word };

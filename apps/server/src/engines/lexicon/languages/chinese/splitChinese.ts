@@ -33,7 +33,11 @@ function toSimplified(hanzi: string): string {
   return [...simplified].length === [...hanzi].length ? simplified : hanzi;
 }
 
-function partOfSpeech({ text, reading }: Piece, entries: Entry[], previous?: Piece): PartOfSpeech {
+export function classify(
+  { text, reading }: Piece,
+  entries: Entry[],
+  previous?: Piece,
+): PartOfSpeech {
   const small = SMALL_WORDS.get(text) ?? SMALL_WORDS.get(text + reading);
   if (small) return small;
   if (NUMERAL.test(text) && text !== '千万' && text !== '万一') return 'number';
@@ -73,6 +77,6 @@ export function splitChinese(text: string, dictionary: Dictionary): Piece[] {
     // pinyin-pro gives back a character that it cannot read.
     const reading = chooseReading(pieces, at, entries).replace(/\p{sc=Han}/gu, '?');
     const read = { ...piece, reading };
-    return { ...read, pos: partOfSpeech(read, entries, pieces[at - 1]) };
+    return { ...read, pos: classify(read, entries, pieces[at - 1]) };
   });
 }

@@ -1,5 +1,5 @@
 import type { Dictionary } from '../../dictionary/Dictionary';
-import type { Entry } from '../../dictionary/entry';
+import { type Entry, isCommon } from '../../dictionary/entry';
 import { joined, type Piece } from '../word';
 import { countedReading, inKanji, numberReading } from './counters';
 import { hasKanji, toHiragana } from './kana';
@@ -8,7 +8,6 @@ import { correctReading } from './readings';
 
 const MAX_COMPOUND_PIECES = 3;
 const MAX_SPOKEN_DIGITS = 11;
-const COMMON = 0.5;
 const NOMINAL = ['noun', 'name', 'number', 'prefix', 'suffix', 'adjective', 'pronoun'];
 
 /** The reading of a word's dictionary form, from that of its inflected one. */
@@ -86,7 +85,7 @@ function withLemma(piece: Piece, dictionary: Dictionary): Piece {
   const reading = baseReading(piece);
   const entries = dictionary.find('ja', piece.base).filter((entry) => entry.reading === reading);
   const found = entries.length > 0 ? entries : dictionary.find('ja', piece.base);
-  const common = found.filter(({ commonness }) => commonness >= COMMON);
+  const common = found.filter(isCommon);
   const [entry, rival] = common.length > 0 ? common : found;
   const isSameWord =
     entry && !rival && entry.reading.replace(/ー$/, '') === reading.replace(/ー$/, '');

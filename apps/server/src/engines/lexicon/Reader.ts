@@ -1,0 +1,60 @@
+import type { Lang, PhraseInLine, Span } from '@lts/protocol';
+
+import type { Language, Languages } from './languages/language';
+import { placeWords } from './languages/placeWords';
+import { type Line, type Part, partsOf } from './parts';
+import { type Term, termsOf } from './terms';
+
+/** How much of a long line, on each side of a phrase, is read with it. */
+const CONTEXT_LENGTH = 120;
+
+/** A span of a line, parsed. */
+export interface Passage {
+  line: Line;
+  language: Language;
+  span: Span;
+  parts: Part[];
+  terms: Term[];
+}
+
+/** Parses lines, and phrases as they stand in their lines. */
+export class Reader {
+  constructor(private readonly languages: Languages) {}
+
+  readLine(text: string, lang: Lang): Passage {
+    return this.passage(this.split(text, lang), { start: 0, end: text.length });
+  }
+
+  /** A phrase that is not in its line, or that cuts one of its words, is split alone. */
+  readPhrase({ phrase, lang, snippet, phraseStart }: PhraseInLine): Passage {
+    const isPlaced = phraseStart !== undefined && snippet.startsWith(phrase, phraseStart);
+    const found = isPlaced ? phraseStart : snippet.indexOf(phrase);
+    if (found < 0) return this.readLine(phrase, lang);
+    const from = Math.max(0, found - CONTEXT_LENGTH);
+    const line = this.split(snippet.slice(from, found + phrase.length + CONTEXT_LENGTH), lang);
+    const span = { start: found - from, end: found - from + phrase.length };
+    const cuts = (at: number): boolean =>
+      line.words.some(({ start, end }) => start < at && at < end);
+    if (!cuts(span.start) && !cuts(span.end)) return this.passage(line, span);
+    const words = [
+      ...line.words.filter((word) => word.end <= span.start),
+      ...this.split(phrase, lang).words.map((word) => ({
+        ...word,
+        start: word.start + span.start,
+        end: word.end + span.start,
+      })),
+      ...line.words.filter((word) => word.start >= span.end),
+    ];
+    return this.passage({ ...line, words }, span);
+  }
+
+  private split(text: string, lang: Lang): Line {
+    return { text, lang, words: placeWords(text, this.languages[lang].split) };
+  }
+
+  private passage(line: Line, span: Span): Passage {
+    const language = this.languages[line.lang];
+    const parts = partsOf(language, line.words, span);
+    return { line, language, span, parts, terms: termsOf(language, parts) };
+  }
+}

@@ -1,0 +1,50 @@
+import type { Lang } from '@lts/protocol';
+
+import type { Phrasebook } from '../phrasebook/Phrasebook';
+import type { Dictionary } from './Dictionary';
+import type { Entry, Sense } from './entry';
+import { glossKey } from './glossKey';
+
+const PHRASEBOOK_COMMONNESS = 0.7;
+
+function sharesGloss(a: Sense, b: Sense): boolean {
+  const keys = b.glosses.map(glossKey);
+  return a.glosses.some((gloss) => keys.includes(glossKey(gloss)));
+}
+
+/** The dictionaries and the phrasebook as one. The phrasebook's senses lead their entry. */
+export class Vocabulary {
+  constructor(
+    private readonly dictionary: Dictionary,
+    private readonly phrasebook: Phrasebook,
+  ) {}
+
+  find(lang: Lang, spelling: string): Entry[] {
+    const entries = this.dictionary.find(lang, spelling);
+    const [main] = entries;
+    const direct = this.phrasebook.sensesOf(lang, spelling);
+    const own = direct.length > 0 ? direct : this.phrasebook.sensesOf(lang, main?.headword ?? '');
+    if (own.length === 0) return entries;
+    if (!main) {
+      return [{ headword: spelling, reading: '', commonness: PHRASEBOOK_COMMONNESS, senses: own }];
+    }
+    const ownerOf = (sense: Sense): Entry =>
+      entries.find((entry) => entry.senses.some((listed) => sharesGloss(listed, sense))) ?? main;
+    return entries.map((entry) => {
+      const added = own.filter((sense) => ownerOf(sense) === entry);
+      // WordNet's glosses are synonyms, so a shared one does not show that two senses are one.
+      const twins = added.map((sense) =>
+        lang === 'en' ? undefined : entry.senses.find((listed) => sharesGloss(listed, sense)),
+      );
+      const leading = added.map((sense, at) => ({
+        ...sense,
+        usage: [...new Set([...sense.usage, ...(twins[at]?.usage ?? []).filter(isTone)])],
+      }));
+      return { ...entry, senses: [...leading, ...entry.senses.filter((s) => !twins.includes(s))] };
+    });
+  }
+}
+
+function isTone(usage: string): boolean {
+  return ['polite', 'honorific', 'humble', 'casual', 'mimetic', 'idiom'].includes(usage);
+}

@@ -1,0 +1,95 @@
+import type { Dictionary } from '../../dictionary/Dictionary';
+import { type Entry, isCommon, isFromPhrasebook, isIdiom } from '../../dictionary/entry';
+import type { Vocabulary } from '../../dictionary/Vocabulary';
+import { type GrammarPoint, loadGrammar } from '../grammar';
+import type { Language } from '../language';
+import { joined, preferring, type Word } from '../word';
+import { inKanji } from './counters';
+import { hasKanji } from './kana';
+import { baseReading, loadJapaneseSplitter } from './splitJapanese';
+
+const GRAMMATICAL = ['particle', 'auxiliary', 'suffix'];
+const E_ROW = 'えけげせてねべめれ';
+const U_ROW = 'うくぐすつぬぶむる';
+
+const POTENTIAL: GrammarPoint = {
+  name: { en: 'potential form: "can"', ja: '可能形', zh: '可能形：能' },
+  effect: 'can',
+};
+const IMPERATIVE: GrammarPoint = { name: { en: 'command form', ja: '命令形', zh: '命令形' } };
+
+/** In kana, only a word that people write so: こと is not 琴. */
+function isWrittenSo(entry: Entry, spelling: string): boolean {
+  return (
+    hasKanji(spelling) ||
+    entry.headword === spelling ||
+    entry.senses.some((sense) => sense.usage.includes('kana') || sense.equivalents)
+  );
+}
+
+/** 行く for 行ける, which the dictionary lists as a word only in other senses. */
+function plainVerbOf(word: Word, dictionary: Dictionary): string | undefined {
+  const row = E_ROW.indexOf(word.base.at(-2) ?? '-');
+  if (word.pos !== 'verb' || !word.detail.includes('一段') || row < 0) return undefined;
+  const plain = word.base.slice(0, -2) + U_ROW[row];
+  const isOwnWord = dictionary
+    .find('ja', word.base)
+    .some((entry) => isCommon(entry) && !/able to|^can /.test(entry.senses[0]!.glosses.join()));
+  const isVerb = dictionary.find('ja', plain).some((entry) => entry.wordClass?.startsWith('v5'));
+  return isVerb && (!isOwnWord || word.base === '行ける') ? plain : undefined;
+}
+
+function wordEntries(word: Word, dictionary: Dictionary, vocabulary: Vocabulary): Entry[] {
+  const spelling = plainVerbOf(word, dictionary) ?? inKanji(word.base);
+  const found = vocabulary.find('ja', spelling);
+  const entries = found.length > 0 ? found : vocabulary.find('ja', word.lemma);
+  const conjugates = (entry: Entry): boolean =>
+    entry.wordClass?.startsWith(word.detail.includes('五段') ? 'v5' : 'v') ?? false;
+  const sounding = preferring(entries, (entry) => entry.reading === baseReading(word));
+  const fitting = word.pos === 'verb' ? preferring(sounding, conjugates) : sounding;
+  return preferring(fitting, (entry) => isCommon(entry) || isWrittenSo(entry, spelling));
+}
+
+function phraseEntries(run: Word[], vocabulary: Vocabulary): Entry[] {
+  const last = run.at(-1)!;
+  const head = run.slice(0, -1);
+  const forms = [
+    { spelling: joined(run), reading: joined(run, 'reading') },
+    { spelling: joined(head) + last.base, reading: joined(head, 'reading') + baseReading(last) },
+  ];
+  const startsWithWord = !GRAMMATICAL.includes(run[0]!.pos);
+  // それ and は in a row are seldom the adverb それは, so a word with its grammar must be well known.
+  const isWordAndGrammar = run.slice(1).every((word) => GRAMMATICAL.slice(0, 2).includes(word.pos));
+  for (const { spelling, reading } of forms) {
+    const entries = vocabulary.find('ja', spelling).filter((entry) => {
+      if (isFromPhrasebook(entry)) return startsWithWord;
+      const isKnown = isIdiom(entry) || (isCommon(entry) && !/^(?:verb|pronoun)/.test(run[0]!.pos));
+      return (
+        startsWithWord &&
+        entry.reading === reading &&
+        isWrittenSo(entry, spelling) &&
+        (isKnown || !isWordAndGrammar)
+      );
+    });
+    if (entries.length > 0) return entries;
+  }
+  return [];
+}
+
+export function loadJapanese(dictionary: Dictionary, vocabulary: Vocabulary): Language {
+  return {
+    split: loadJapaneseSplitter(dictionary),
+    entriesOf: (run) =>
+      run.length === 1
+        ? wordEntries(run[0]!, dictionary, vocabulary)
+        : phraseEntries(run, vocabulary),
+    grammar: loadGrammar(new URL('./grammar.tsv', import.meta.url)),
+    grammarBinds: 'previous',
+    inflectionOf(word) {
+      if (plainVerbOf(word, dictionary)) return POTENTIAL;
+      return word.pos === 'verb' && word.detail.includes('命令') ? IMPERATIVE : undefined;
+    },
+    opensQuestion: () => false,
+    innerWords: () => [],
+  };
+}

@@ -1,0 +1,59 @@
+import { type Lang, LANGS, type PartOfSpeech } from '@lts/protocol';
+
+import type { Sense, Usage } from '../dictionary/entry';
+import { glossKey, withoutAsides } from '../dictionary/glossKey';
+import { readTable } from '../tsv';
+
+type Row = Record<Lang | 'pos' | 'usage' | 'phrase', string>;
+
+function readRows(file: string): Row[] {
+  return readTable(new URL(`./${file}.tsv`, import.meta.url));
+}
+
+function toSense(row: Row): Sense {
+  const equivalents = { ja: row.ja.split('/'), en: row.en.split('/'), zh: row.zh.split('/') };
+  return {
+    glosses: equivalents.en,
+    pos: [row.pos as PartOfSpeech],
+    usage: (row.usage?.split(' ').filter(Boolean) ?? []) as Usage[],
+    equivalents,
+  };
+}
+
+/**
+ * The project's own table of everyday words and spoken phrases in all three languages. Reading a
+ * dictionary backwards is at its worst on the commonest words, and WordNet lacks most idioms.
+ */
+export class Phrasebook {
+  private readonly senses = new Map<string, Sense[]>();
+  private readonly everyday = new Map<string, Sense[]>();
+
+  constructor() {
+    const add = (index: Map<string, Sense[]>, key: string, sense: Sense): void =>
+      void index.set(key, [...(index.get(key) ?? []), sense]);
+    for (const lang of LANGS) {
+      for (const row of readRows(`${lang}Phrases`)) {
+        const sense = { ...toSense(row), isSetPhrase: true };
+        for (const phrase of row.phrase.split('/')) add(this.senses, `${lang} ${phrase}`, sense);
+      }
+    }
+    for (const sense of readRows('everydayWords').map(toSense)) {
+      for (const gloss of sense.glosses) add(this.everyday, glossKey(gloss), sense);
+      for (const lang of LANGS) {
+        // A pattern or a paraphrase is shown to readers, but is not met in speech.
+        const words = sense.equivalents![lang].filter((word) => !/[（〜…]/.test(word));
+        const spellings = new Set(words.map((word) => withoutAsides(word).toLowerCase()));
+        for (const spelling of spellings) add(this.senses, `${lang} ${spelling}`, sense);
+      }
+    }
+  }
+
+  sensesOf(lang: Lang, spelling: string): Sense[] {
+    return this.senses.get(`${lang} ${spelling}`) ?? [];
+  }
+
+  /** The everyday words with this `glossKey`. */
+  glossedAs(key: string): Sense[] {
+    return this.everyday.get(key) ?? [];
+  }
+}
