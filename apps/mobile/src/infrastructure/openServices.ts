@@ -5,11 +5,14 @@ import type { Backend } from '@/domain/ports/backend';
 import type { Services } from '@/domain/ports/services';
 import { firstProfile } from '@/domain/profile';
 
+import { openLocalBilling } from './billing/localBilling';
+import { cipher } from './crypto/cipher';
 import { watchConnectivity } from './device/connectivity';
 import { defaultServerAddress } from './device/defaultServerAddress';
 import { deviceIdFor } from './device/deviceId';
 import { onLeftForeground } from './device/foreground';
 import { images } from './files/images';
+import { userFiles } from './files/userFiles';
 import { createBackend } from './http/createBackend';
 import { createHttpClient } from './http/httpClient';
 import { audioInput } from './microphone/audioInput';
@@ -46,9 +49,12 @@ export async function openServices(profile: Services['profile']): Promise<Servic
     store,
     keyValues,
     secrets,
+    cipher,
+    billing: await openLocalBilling(keyValues),
     profile,
     isOnline: await watchConnectivity(),
     images,
+    userFiles,
     deviceVoice,
     microphone: createMicrophone(audioInput),
     openStreamSocket: streamSocketsOver(WebSocket),

@@ -45,6 +45,9 @@ export interface DeckQueries {
   surroundings(segmentId: string): Promise<Surroundings | null>;
   /** Cards that the dictionaries alone translated, soonest due first. */
   withLesserTranslation(nativeLang: Lang, limit: number): Promise<Card[]>;
+  /** Those of these cards that have no image. */
+  lackingImage(ids: string[]): Promise<Pick<Card, 'id' | 'phrase'>[]>;
+  nameImages(names: { id: string; name: string }[]): Promise<void>;
   /** Every card, oldest first. */
   imageIndex(): Promise<Pick<Card, 'id' | 'imageUri'>[]>;
 }

@@ -1,11 +1,14 @@
 import type { Profile } from '../profile';
 import type { Backend } from './backend';
+import type { Billing } from './billing';
+import type { Cipher } from './cipher';
 import type { DeviceVoice } from './deviceVoice';
 import type { Images } from './images';
 import type { Microphone } from './microphone';
 import type { Kept, KeyValues, Secrets, Watchable } from './storage';
 import type { Store } from './store';
 import type { OpenStreamSocket } from './streamSocket';
+import type { UserFiles } from './userFiles';
 
 /** Everything that a use case may ask of the outside world. */
 export interface Services {
@@ -14,9 +17,12 @@ export interface Services {
   store: Store;
   keyValues: KeyValues;
   secrets: Secrets;
+  cipher: Cipher;
+  billing: Billing;
   profile: Kept<Profile>;
   isOnline: Watchable<boolean>;
   images: Images;
+  userFiles: UserFiles;
   deviceVoice: DeviceVoice;
   microphone: Microphone;
   openStreamSocket: OpenStreamSocket;

@@ -9,10 +9,9 @@ async function read(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
 }
 
 export const images: Images = {
-  // Copied, because IndexedDB would store the whole buffer behind a view.
   write: (files) =>
     setMany(
-      files.map(({ name, bytes }) => [name, bytes.slice()]),
+      files.map(({ name, bytes }) => [name, bytes]),
       shelf,
     ),
   read,

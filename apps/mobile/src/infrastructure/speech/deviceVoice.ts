@@ -1,25 +1,43 @@
 import type { Lang } from '@lts/protocol';
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import type { DeviceVoice } from '@/domain/ports/deviceVoice';
 
-const VOICE_TAGS: Record<Lang, string> = { ja: 'ja-JP', en: 'en-US', zh: 'zh-CN' };
+const REGIONS: Record<Lang, string> = { ja: 'JP', en: 'US', zh: 'CN' };
+
+let stopCount = 0;
+
+function stop(): Promise<void> {
+  stopCount++;
+  return Speech.stop();
+}
+
+/** Without a voice, a phone would silently read the characters in its own language. */
+async function prepareOnPhone(lang: Lang): Promise<void> {
+  const voices = await Speech.getAvailableVoicesAsync();
+  if (!voices.some(({ language }) => language.startsWith(lang))) throw new Error('No such voice.');
+  // iOS stays record-only after the microphone stops.
+  await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+}
 
 export const deviceVoice: DeviceVoice = {
+  stop,
   async say(text, lang) {
-    await Speech.stop();
-    // iOS stays record-only after the microphone stops.
-    await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+    await stop();
+    const turn = stopCount;
+    if (Platform.OS !== 'web') await prepareOnPhone(lang);
+    if (turn !== stopCount) return;
     await new Promise<void>((resolve, reject) => {
-      const end = (): void => resolve();
       Speech.speak(text, {
-        language: VOICE_TAGS[lang],
-        onDone: end,
-        onStopped: end,
-        onError: reject,
+        // Android takes the whole tag for a language's name, and then knows no such language.
+        language: Platform.OS === 'android' ? lang : `${lang}-${REGIONS[lang]}`,
+        onDone: () => resolve(),
+        onStopped: () => resolve(),
+        // A browser reports being cut off as an error.
+        onError: (error) => (turn === stopCount ? reject(error) : resolve()),
       });
     });
   },
-  stop: Speech.stop,
 };

@@ -8,7 +8,6 @@ export const deck = {
   noMatch: 'No cards match',
   showAll: 'Show all cards',
 
-  transfer: 'Export and import',
   exportDeck: 'Export the deck',
   exportDeckDetail: 'One file with every card, review, gold day and picture',
   importDeck: 'Import a deck',

@@ -10,7 +10,6 @@ export const deck: Strings['deck'] = {
   noMatch: '該当するカードはありません',
   showAll: 'すべてのカードを表示',
 
-  transfer: '書き出しと読み込み',
   exportDeck: 'デッキを書き出す',
   exportDeckDetail: 'カード、復習、ゴールドの日、イラストを1つのファイルに',
   importDeck: 'デッキを読み込む',

@@ -10,7 +10,6 @@ export const deck: Strings['deck'] = {
   noMatch: '没有符合的卡片',
   showAll: '显示全部卡片',
 
-  transfer: '导出与导入',
   exportDeck: '导出卡组',
   exportDeckDetail: '把卡片、复习记录、金色日和插图存为一个文件',
   importDeck: '导入卡组',

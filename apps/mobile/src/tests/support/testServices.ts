@@ -4,14 +4,17 @@ import NodeWebSocket from 'ws';
 
 import type { Services } from '@/domain/ports/services';
 import { firstProfile } from '@/domain/profile';
+import { openLocalBilling } from '@/infrastructure/billing/localBilling';
 import { createBackend } from '@/infrastructure/http/createBackend';
 import { createHttpClient } from '@/infrastructure/http/httpClient';
 import { streamSocketsOver } from '@/infrastructure/socket/streamSocket';
 import { openStore } from '@/infrastructure/sqlite/openStore';
 import { openKept } from '@/infrastructure/storage/kept';
 
+import { memoryUserFiles } from './memoryUserFiles';
 import { memoryImages } from './memoryImages';
 import { memorySql } from './memorySql';
+import { nodeCipher } from './nodeCipher';
 import { testMicrophone } from './testMicrophone';
 
 export function memoryKeyValues() {
@@ -59,8 +62,11 @@ export async function testServices({
     store: await openStore(sql),
     keyValues,
     secrets,
+    cipher: nodeCipher,
+    billing: await openLocalBilling(keyValues, 0),
     profile,
     isOnline: settable(true),
+    userFiles: memoryUserFiles(),
     images: memoryImages(),
     deviceVoice: { say: async () => {}, stop: async () => {} },
     microphone: testMicrophone(),

@@ -22,6 +22,7 @@ export function CardUpkeep(): null {
     if (translator === 'ready') refreshLesserCards(services).catch(() => undefined);
   }, [services, queue, translator]);
   useEffect(() => {
+    services.userFiles.discardCopies();
     const timer = setTimeout(() => sweepImages(services).catch(() => undefined), SWEEP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [services]);

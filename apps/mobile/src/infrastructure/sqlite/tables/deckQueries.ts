@@ -122,6 +122,21 @@ export function deckQueries(sql: Sql, columns: Columns<Card>): DeckQueries {
         limit,
       ),
 
+    lackingImage: (ids) =>
+      sql.getAllAsync(
+        `SELECT id, phrase FROM cards
+         WHERE id IN (SELECT value FROM json_each(?)) AND imageUri IS NULL`,
+        [JSON.stringify(ids)],
+      ),
+
+    async nameImages(names) {
+      await sql.runAsync(
+        `UPDATE cards SET imageUri = named.value ->> 'name' FROM json_each(?) AS named
+         WHERE cards.id = named.value ->> 'id'`,
+        [JSON.stringify(names)],
+      );
+    },
+
     imageIndex: () => sql.getAllAsync('SELECT id, imageUri FROM cards ORDER BY createdAt, id', []),
   };
 }

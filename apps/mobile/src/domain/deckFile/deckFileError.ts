@@ -1,0 +1,7 @@
+export type DeckFileFault = 'foreign' | 'truncated' | 'damaged' | 'newer' | 'oversized';
+
+export class DeckFileError extends Error {
+  constructor(readonly fault: DeckFileFault) {
+    super(fault);
+  }
+}
