@@ -13,6 +13,8 @@ import type {
   TranslateResponse,
 } from '@lts/protocol';
 
+import type { AccountBackend } from './accountBackend';
+
 /** A refusal from the server, or, with status 0, no answer at all. */
 export class BackendError extends Error {
   constructor(
@@ -34,7 +36,7 @@ export interface Download {
 }
 
 /** One server. Its tokens are never sent to another. */
-export interface Backend {
+export interface Backend extends AccountBackend {
   readonly address: string;
   /** The account's token once signed in, else the device's, which is asked for on first use. */
   token(): Promise<string>;

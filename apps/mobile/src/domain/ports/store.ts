@@ -1,9 +1,10 @@
 import type { CardTable } from './cardTable';
 import type { ResetTable, ReturnTable, ReviewTable } from './historyTables';
 import type { SegmentTable, SessionTable, ShareLinkTable } from './sessionTables';
+import type { SyncTables } from './syncTables';
 
 /** Each key is also the name of its SQL table. */
-export interface Tables {
+export interface Tables extends SyncTables {
   sessions: SessionTable;
   segments: SegmentTable;
   shareLinks: ShareLinkTable;

@@ -10,6 +10,7 @@ import { z } from 'zod';
 
 import type { Backend } from '@/domain/ports/backend';
 
+import { accountBackend } from './accountBackend';
 import { type HttpClient, parseBody } from './httpClient';
 
 /** A text model on a CPU gets only the time that live lines leave. */
@@ -18,6 +19,7 @@ const MODEL_TIMEOUT_MS = 180_000;
 export function createBackend(address: string, http: HttpClient): Backend {
   const slowPost = { method: 'POST', timeout: MODEL_TIMEOUT_MS };
   return {
+    ...accountBackend(http),
     address,
     token: http.token,
     forgetToken: http.forgetToken,

@@ -10,6 +10,8 @@ const TIMEOUT_MS = 20_000;
 export interface HttpClient {
   token(): Promise<string>;
   forgetToken(token: string): Promise<void>;
+  accountToken(): Promise<string | null>;
+  setAccountToken(token: string | null): Promise<void>;
   /** Sends no token, and gives the answer whatever its status. */
   send(config: AxiosRequestConfig): Promise<AxiosResponse>;
   json<Body>(schema: ZodType<Body>, config: AxiosRequestConfig): Promise<Body>;
@@ -86,6 +88,9 @@ export function createHttpClient(
   return {
     token,
     forgetToken,
+    accountToken: () => secrets.read(keys.account),
+    setAccountToken: (issued) =>
+      issued ? secrets.write(keys.account, issued) : secrets.remove(keys.account),
     send,
     json: async (schema, config) => parseBody(schema, await sendWithToken(config)),
     async download(config) {

@@ -10,3 +10,7 @@ export { review } from './review';
 export { cards } from './cards';
 export { sessions } from './sessions';
 export { deck } from './deck';
+export { privacy } from './privacy';
+export { account } from './account';
+export { purchase } from './purchase';
+export { sync } from './sync';

@@ -14,10 +14,18 @@ export function readKeptBalance(
   return services.keyValues.read<Balance>(keyOf(address));
 }
 
+export async function keepBalance(
+  services: Services,
+  address: string,
+  balance: Balance | null,
+): Promise<void> {
+  await services.keyValues.write(keyOf(address), balance);
+  queryClient.setQueryData(queryKeys.keptBalance(address), balance);
+}
+
 export async function refreshBalance(services: Services): Promise<Balance> {
   const backend = services.backend();
   const balance = await backend.balance();
-  await services.keyValues.write(keyOf(backend.address), balance);
-  queryClient.setQueryData(queryKeys.keptBalance(backend.address), balance);
+  await keepBalance(services, backend.address, balance);
   return balance;
 }

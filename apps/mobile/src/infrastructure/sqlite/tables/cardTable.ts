@@ -6,6 +6,7 @@ import { type Columns, sqlRows } from '../sqlRows';
 import { deckQueries, searchableWrites } from './deckQueries';
 import { sessionCardQueries } from './sessionCardQueries';
 import { studyQueries } from './studyQueries';
+import { recordQueries } from './syncTables';
 
 export const cardColumns: Columns<Card> = {
   id: 'plain',
@@ -55,6 +56,7 @@ export function cardTable(sql: Sql): CardTable {
     ...sqlRows<Card>(sql, 'cards', cardColumns),
     ...searchableWrites(sql, cardColumns),
     ...deckQueries(sql, cardColumns),
+    ...recordQueries(sql, cardColumns),
     ...studyQueries(sql),
     ...sessionCardQueries(sql),
   };

@@ -4,6 +4,7 @@ import type { Sql } from '../sql';
 import { cardTable } from './cardTable';
 import { resetTable, returnTable, reviewTable } from './historyTables';
 import { segmentTable, sessionTable, shareLinkTable } from './sessionTables';
+import { syncTables } from './syncTables';
 
 export function tablesOn(sql: Sql): Tables {
   return {
@@ -14,5 +15,6 @@ export function tablesOn(sql: Sql): Tables {
     reviews: reviewTable(sql),
     resets: resetTable(sql),
     returns: returnTable(sql),
+    ...syncTables(sql),
   };
 }

@@ -1,0 +1,55 @@
+import type { Strings } from '..';
+
+export const purchase: Strings['purchase'] = {
+  timeLeft: '残り時間（分:秒）',
+  kinds: {
+    freeSecondsLeft: '無料の1時間',
+    memberSecondsLeft: 'メンバーシップ',
+    packSeconds: 'パック',
+  },
+  order: '上から順に使われます。減るのは聞き取っている間だけです。',
+  noTimeLeft: 'ライブ翻訳の残り時間がありません。デッキと復習は引き続き使えます。',
+  products: { pack1h: '1時間パック', pack5h: '5時間パック', membership: 'メンバーシップ' },
+  packs: '時間パック',
+  aboutPacks: 'パックに有効期限はありません。',
+  buy: (product, price) => `${product}を購入 · ${price}`,
+  perMonth: (price) => `月額 ${price}`,
+  memberUntil: (date) => `${date} までメンバーです。`,
+  endedOn: (date) => `メンバーシップは ${date} に終了しました。`,
+  benefits: {
+    hours: '毎月5時間のライブ翻訳',
+    shadowing: '自然な音声でのシャドーイングとピッチ採点',
+    recap: '週のまとめ',
+    sync: '暗号化されたクラウド同期',
+    explanations: 'AI解説が無制限',
+  },
+  noExplainer: 'このサーバーにはAI解説のモデルがないため、メンバーでもAI解説は使えません。',
+  steps: {
+    trial: {
+      action: '3日間無料で試す',
+      terms: '体験中もすべての特典を使えます。終了時に残った時間は繰り越されません。',
+    },
+    join: { action: '1か月分を購入', terms: '期間の終わりに残った時間は繰り越されません。' },
+    renew: {
+      action: '1か月延長する',
+      terms: '期間が1か月延び、メンバーシップの残り時間はすぐに5時間に戻ります。',
+    },
+  },
+  testOnly: 'これはテスト購入です。料金はかかりません。',
+  notSetUp:
+    'このサーバーでは購入が設定されていません。設定でアカウントを作成すると、運営者が時間を追加できます。',
+  offline: '購入にはサーバーへの接続が必要です。',
+  boughtBefore: 'この端末には購入履歴があります。ログインすると使えます。',
+  confirmed: '購入が確認されました。',
+  waiting: '購入はまだ確認されていません。',
+  failed: '支払いに失敗しました。何も追加されていません。',
+  pending: '保留中の購入があります。サーバーで確認され次第、追加されます。',
+  history: '最近の購入',
+  statuses: { pending: '保留中', paid: '支払い済み', failed: '失敗', refunded: '返金済み' },
+  testOutcome: 'テスト支払いの結果',
+  testOutcomes: { approved: '承認する', failed: '失敗させる', pending: '保留にする' },
+  restore: '購入を復元',
+  aboutRestore: '残り時間に反映されていない購入がないか確認します。',
+  signInToRestore: '購入はアカウントに保存されています。先にログインしてください。',
+  restored: '購入はすべて反映されています。',
+};
