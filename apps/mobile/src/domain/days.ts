@@ -20,8 +20,12 @@ export function momentAt(at: number): Moment {
   return { at, utcOffsetMinutes: 0 - new Date(at).getTimezoneOffset() };
 }
 
-export function dayOf({ at, utcOffsetMinutes }: Moment): Day {
-  return new Date(at + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+function clockText({ at, utcOffsetMinutes }: Moment): string {
+  return new Date(at + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, -1);
+}
+
+export function dayOf(moment: Moment): Day {
+  return clockText(moment).slice(0, 10);
 }
 
 /** The day that a time falls on where the device is now. */
@@ -40,4 +44,9 @@ export function daysBetween(earlier: Day, later: Day): number {
 /** The day's first local moment, for date-fns to format or count from. */
 export function dateOfDay(day: Day): Date {
   return parseISO(day);
+}
+
+/** A date that shows, here and now, what the clock showed at that moment. */
+export function clockOf(moment: Moment): Date {
+  return parseISO(clockText(moment));
 }

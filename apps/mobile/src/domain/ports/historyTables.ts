@@ -16,7 +16,10 @@ export type ResetTable = EventTable<Reset>;
 export interface ReturnOfPhrase extends ReturnEvent {
   phrase: string;
   lang: Lang;
-  savedAt: number;
+}
+
+export interface OftenHeard extends Pick<ReturnOfPhrase, 'cardId' | 'phrase' | 'lang'> {
+  count: number;
 }
 
 export interface ReturnTable extends EventTable<ReturnEvent> {
@@ -26,6 +29,7 @@ export interface ReturnTable extends EventTable<ReturnEvent> {
   onDay(day: Day): Promise<ReturnOfPhrase[]>;
   /** Both ends are included; days without a return are left out. */
   countByDay(first: Day, last: Day): Promise<Record<Day, number>>;
+  oftenHeard(first: Day, last: Day, limit: number): Promise<OftenHeard[]>;
   /** Takes the card's gold off every line of the Session. */
   clearGold(heard: Pick<ReturnEvent, 'cardId' | 'sessionId'>): Promise<void>;
   /** Keeps the days, and forgets what was said. */

@@ -5,12 +5,19 @@ export interface DeckTotals {
   settledCount: number;
 }
 
-/** What Review, Home and the matcher ask of the cards. */
+export interface Activity {
+  listenedSeconds: number;
+  savedCount: number;
+  settledCount: number;
+}
+
+/** What Review, Home, the recap and the matcher ask of the cards. */
 export interface StudyQueries {
   countDue(before: number): Promise<number>;
   /** Most returned first, then longest due. A card waits for its step unless no other is left. */
   nextDueId(now: number, before: number): Promise<string | null>;
   totals(): Promise<DeckTotals>;
+  activityBetween(start: number, end: number): Promise<Activity>;
   /** The cards that were added or reworded after `revision`, in that order. */
   wordingsAfter(revision: number, limit: number): Promise<(Wording & { revision: number })[]>;
 }

@@ -3,7 +3,7 @@ import { counted } from './counted';
 export const review = {
   clear: 'Deck is clear for today.',
   clearDetail: 'Keep listening: the phrases you study turn gold when you hear them again.',
-  reviewed: (count: number) => `${counted(count, 'review')} done`,
+  reviewed: (count: number) => `${counted(count, 'review')} done.`,
   toHome: 'Back to Home',
   progress: 'Today’s reviews',
   showAnswer: 'Show answer',

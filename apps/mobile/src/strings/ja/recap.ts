@@ -4,7 +4,7 @@ export const recap: Strings['recap'] = {
   dayPattern: 'M月d日',
   previous: '前の週',
   next: '次の週',
-  minutes: '聞いた時間（分）',
+  minutes: '聞いた時間',
   saved: '保存したフレーズ',
   returns: 'ゴールドの再会',
   settled: '定着したカード',

@@ -3,7 +3,7 @@ import type { Strings } from '..';
 export const review: Strings['review'] = {
   clear: '今日の復習は終わりです。',
   clearDetail: '学んだフレーズを会話でもう一度聞くと、ゴールドになります。',
-  reviewed: (count) => `${count}回復習しました`,
+  reviewed: (count) => `${count}回復習しました。`,
   toHome: 'ホームに戻る',
   progress: '今日の復習',
   showAnswer: '答えを見る',

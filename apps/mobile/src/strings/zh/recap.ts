@@ -4,7 +4,7 @@ export const recap: Strings['recap'] = {
   dayPattern: 'M月d日',
   previous: '上一周',
   next: '下一周',
-  minutes: '聆听分钟数',
+  minutes: '聆听时长',
   saved: '保存的短语',
   returns: '金色重逢',
   settled: '掌握的卡片',

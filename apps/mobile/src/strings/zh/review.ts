@@ -3,7 +3,7 @@ import type { Strings } from '..';
 export const review: Strings['review'] = {
   clear: '今天的卡片都复习完了。',
   clearDetail: '继续听吧：学过的短语再次出现时会变成金色。',
-  reviewed: (count) => `已复习 ${count} 次`,
+  reviewed: (count) => `已复习 ${count} 次。`,
   toHome: '返回首页',
   progress: '今日复习',
   showAnswer: '显示答案',

@@ -1,4 +1,3 @@
-import type { Card } from '@/domain/cards/card';
 import { momentAt } from '@/domain/days';
 import type { Services } from '@/domain/ports/services';
 import { outcomeOf } from '@/domain/review/grading';
@@ -7,6 +6,7 @@ import { afterGrade } from '@/domain/review/progress';
 import type { Grade } from '@/domain/review/schedule';
 
 import { readHistory, replayCard } from './cardHistory';
+import type { ShownCard } from './readTurn';
 
 export interface Graded {
   review: Review;
@@ -16,7 +16,7 @@ export interface Graded {
 /** Gives null, and writes nothing, if the card was graded or deleted since it was shown. */
 export function gradeCard(
   { store, now, newId }: Services,
-  shown: Pick<Card, 'id' | 'reps'>,
+  shown: ShownCard,
   grade: Grade,
 ): Promise<Graded | null> {
   return store.write(async (tables) => {

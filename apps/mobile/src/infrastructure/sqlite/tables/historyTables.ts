@@ -1,4 +1,5 @@
 import type {
+  OftenHeard,
   ResetTable,
   ReturnOfPhrase,
   ReturnTable,
@@ -10,7 +11,7 @@ import type { CardEvent, Reset, ReturnEvent, Review } from '@/domain/review/hist
 import type { Sql } from '../sql';
 import { type Columns, sqlRows } from '../sqlRows';
 
-const RETURNS_OF_PHRASES = `SELECT returns.*, phrase, lang, sourceSpokenAt AS savedAt
+const RETURNS_OF_PHRASES = `SELECT returns.*, phrase, lang
   FROM returns CROSS JOIN cards ON cards.id = cardId`;
 
 function eventTable<Event extends CardEvent>(
@@ -74,6 +75,14 @@ export function returnTable(sql: Sql): ReturnTable {
       );
       return Object.fromEntries(rows.map(({ day, n }) => [day, n]));
     },
+    oftenHeard: (first, last, limit) =>
+      sql.getAllAsync<OftenHeard>(
+        `SELECT cardId, phrase, lang, count FROM (
+          SELECT cardId, count(*) AS count, max(at) AS lastAt FROM returns
+          WHERE day BETWEEN ? AND ? GROUP BY cardId ORDER BY count DESC, lastAt DESC LIMIT ?
+        ) CROSS JOIN cards ON cards.id = cardId ORDER BY count DESC, lastAt DESC`,
+        [first, last, limit],
+      ),
     async clearGold({ cardId, sessionId }) {
       await sql.runAsync(
         `UPDATE segments SET gold = (SELECT json_group_array(json(value)) FROM json_each(gold)

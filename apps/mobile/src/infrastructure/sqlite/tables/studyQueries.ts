@@ -1,6 +1,6 @@
 import type { Token } from '@lts/protocol';
 
-import type { DeckTotals, StudyQueries } from '@/domain/ports/studyQueries';
+import type { Activity, DeckTotals, StudyQueries } from '@/domain/ports/studyQueries';
 import type { Wording } from '@/domain/returns/wording';
 
 import type { Sql } from '../sql';
@@ -29,6 +29,18 @@ export function studyQueries(sql: Sql): StudyQueries {
         `SELECT (SELECT count(*) FROM cards) AS cardCount,
           (SELECT count(*) FROM cards WHERE state = 'settled') AS settledCount`,
         [],
+      );
+      return rows[0]!;
+    },
+    async activityBetween(start, end) {
+      const rows = await sql.getAllAsync<Activity>(
+        `SELECT
+          (SELECT total(billedSeconds) FROM sessions WHERE startedAt >= ? AND startedAt < ?)
+            AS listenedSeconds,
+          (SELECT count(*) FROM cards WHERE createdAt >= ? AND createdAt < ?) AS savedCount,
+          (SELECT count(*) FROM cards WHERE state = 'settled' AND settledAt >= ? AND settledAt < ?)
+            AS settledCount`,
+        [start, end, start, end, start, end],
       );
       return rows[0]!;
     },

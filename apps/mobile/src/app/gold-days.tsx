@@ -1,0 +1,1 @@
+export { GoldDaysScreen as default } from '@/features/returns/screens/GoldDaysScreen';
