@@ -1,0 +1,3 @@
+import { runNodeTests } from './run';
+
+runNodeTests(['apps/server/tests'], '.test.ts');
