@@ -22,7 +22,7 @@ import { deviceVoice } from './speech/deviceVoice';
 import { openDatabase } from './sqlite/openDatabase';
 import { openStore } from './sqlite/openStore';
 import { openKept } from './storage/kept';
-import { keyValues } from './storage/keyValues';
+import { keyValues, keyValuesUnder } from './storage/keyValues';
 import { secrets } from './storage/secrets';
 
 /** Apart from the rest, so that a failure to open the database can be told in the user's language. */
@@ -50,7 +50,8 @@ export async function openServices(profile: Services['profile']): Promise<Servic
     keyValues,
     secrets,
     cipher,
-    billing: await openLocalBilling(keyValues),
+    // Like a store's own records, these outlast deleting the app's data.
+    billing: await openLocalBilling(keyValuesUnder('store:')),
     profile,
     isOnline: await watchConnectivity(),
     images,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,11 +6,12 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { LanguageChoices } from '@/features/settings/components/LanguageChoices';
+import { ServerAddressForm } from '@/features/settings/components/ServerAddressForm';
 import { Frame } from '@/features/shell/components/Frame';
 import { Logo } from '@/features/shell/components/Logo';
 import { useAction } from '@/features/shell/hooks/useAction';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
-import { useServices } from '@/features/shell/hooks/useServices';
+import { useProfile, useServices } from '@/features/shell/hooks/useServices';
 import { tones } from '@/theme/tones';
 
 const PROMISES = [
@@ -22,6 +23,9 @@ const PROMISES = [
 export function OnboardingScreen(): ReactElement {
   const { onboarding } = useCatalogue();
   const services = useServices();
+  const { serverAddress } = useProfile();
+  // A phone has no address until it is given one, and the form stays once that is done.
+  const [asksForServer] = useState(serverAddress === '');
   const finish = useAction(async () => {
     // Not awaited: a browser's question may stay open, and Listen explains a refusal.
     void services.microphone.requestPermission();
@@ -49,6 +53,7 @@ export function OnboardingScreen(): ReactElement {
           ))}
         </View>
         <LanguageChoices />
+        {asksForServer && <ServerAddressForm />}
         <Banner tone="secondary" icon="privacy" text={onboarding.microphone} />
       </ScrollView>
       <View className="gap-2 p-4 pt-2">

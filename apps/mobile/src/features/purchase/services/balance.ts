@@ -4,7 +4,14 @@ import type { Services } from '@/domain/ports/services';
 import { queryClient } from '@/features/shell/services/queryClient';
 import { queryKeys } from '@/features/shell/services/queryKeys';
 
-const keyOf = (address: string): string => `balance:${address}`;
+const PREFIX = 'balance:';
+const keyOf = (address: string): string => PREFIX + address;
+
+/** The address of every server that has given this device a balance. */
+export async function serversUsed({ keyValues }: Services): Promise<string[]> {
+  const keys = await keyValues.keys();
+  return keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length));
+}
 
 /** The last balance that this server gave, for use offline. The server is the authority. */
 export function readKeptBalance(
