@@ -2,9 +2,10 @@ import type { TranslateRequest, TranslateResponse } from '@lts/protocol';
 
 import type { Engines, Translator } from '../engines/engines';
 import { isUsableTranslation } from '../engines/text/outputChecks';
+import { withinTime } from '../stream/withinTime';
 
-/** Below the app's own time limit, so that a busy translator still leaves the card an answer. */
-const TRANSLATOR_PATIENCE_MS = 12_000;
+/** Card work waits behind live lines; past this, the dictionaries answer. */
+const TRANSLATOR_PATIENCE_MS = 45_000;
 
 async function askTranslator(
   translator: Translator,
@@ -12,14 +13,10 @@ async function askTranslator(
 ): Promise<string | null> {
   if (translator.state() !== 'ready' || lang === nativeLang) return null;
   const job = { text: phrase.trim(), lang, targetLang: nativeLang };
-  const text = await translator
-    .translate({
-      ...job,
-      context: [snippet.trim()].filter((line) => line && line !== job.text),
-      isLive: false,
-      signal: AbortSignal.timeout(TRANSLATOR_PATIENCE_MS),
-    })
-    .catch(() => null);
+  const context = [snippet.trim()].filter((line) => line && line !== job.text);
+  const text = await withinTime(TRANSLATOR_PATIENCE_MS, (signal) =>
+    translator.translate({ ...job, context, isLive: false, signal }),
+  ).catch(() => null);
   return text !== null && isUsableTranslation(text, job) ? text : null;
 }
 

@@ -4,6 +4,7 @@ import { type Entry, isFromPhrasebook } from './dictionary/entry';
 import type { GrammarPoint } from './languages/grammar';
 import type { Language } from './languages/language';
 import type { Word } from './languages/word';
+import { quantityAt } from './quantities';
 
 const MAX_PHRASE_WORDS = 8;
 const INSIDE_PHRASES = /^[-,・]$/;
@@ -63,6 +64,9 @@ function partAt(language: Language, words: Word[], at: number, end: number, limi
   if (word.pos === 'punctuation') return partOf([word], []);
   const phrase = longestPhrase(language, words, at, Math.min(end, at + limit));
   const match = language.grammar(words, at, end);
+  const quantity = quantityAt(words, at, Math.min(end, at + limit), language.lang);
+  if (quantity && quantity.run.length >= (phrase?.words.length ?? 0))
+    return partOf(quantity.run, [quantity.entry]);
   if (phrase && phrase.words.length > (match?.length ?? 0)) return phrase;
   if (match) return partOf(words.slice(at, at + match.length), [], match.point);
   const entries = language.entriesOf([word], words[at + 1]);

@@ -16,7 +16,8 @@ export interface Term extends Span {
 
 /** The part of speech that the line gives it; a phrase has its first sense's. */
 export function partOfSpeechOf({ part, effects }: Term): PartOfSpeech {
-  if (effects.includes('verb')) return 'verb';
+  const isActed = part.words[0]!.detail.includes('サ変接続') && effects[0] === 'can';
+  if (effects.includes('verb') || isActed) return 'verb';
   const own = part.words[0]!.pos;
   return part.words.length === 1 ? own : (part.entries[0]?.senses[0]?.pos[0] ?? own);
 }

@@ -6,6 +6,7 @@ import type { Piece, Word } from './word';
 
 /** All that differs from one language to the next. */
 export interface Language {
+  lang: Lang;
   split(folded: string): Piece[];
   /** The entries that these words may be, taken together. */
   entriesOf(run: Word[], next?: Word): Entry[];

@@ -34,7 +34,8 @@ export class Wording {
   /** Words for a sense, best first; none where the reader's dictionary has no fair match. */
   async wordsFor(reading: Reading, term: Term, { lang, readerLang }: Languages): Promise<string[]> {
     const { sense, entry } = reading;
-    const isMadeVerb = term.effects.includes('verb') && !sense.pos.every((pos) => pos === 'verb');
+    const isMadeVerb =
+      lang === 'ja' && partOfSpeechOf(term) === 'verb' && sense.pos.includes('noun');
     if (readerLang === 'en') {
       const verbs = isMadeVerb ? [...new Set(this.equivalents.verbsFor(sense))] : [];
       return verbs.length > 0 ? verbs.map((verb) => `to ${verb}`) : englishWords(reading, lang);

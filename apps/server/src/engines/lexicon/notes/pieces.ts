@@ -43,7 +43,7 @@ async function termPiece(
   const words = reading
     ? await wording.wordsFor(reading, term, { lang: line.lang, readerLang })
     : [];
-  const own = term.effects.includes('verb') ? 'noun' : partOfSpeechOf(term);
+  const own = term.part.words.length === 1 ? term.part.words[0]!.pos : partOfSpeechOf(term);
   const pos = !reading || reading.sense.pos.includes(own) ? own : (reading.sense.pos[0] ?? own);
   const [word] = term.part.words;
   const isInflected = term.part.words.length === 1 && word!.base !== word!.text.toLowerCase();

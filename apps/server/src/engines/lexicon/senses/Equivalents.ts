@@ -11,7 +11,7 @@ import type { Embedder } from './Embedder';
 import { classFit, type Reading, unlikeliness } from './likelySenses';
 
 const MAX_KEYS = 6;
-const MAX_FINALISTS = 6;
+export const LIMITS = { finalists: 5 };
 const SMALL_WORD = /^(?:an?|the|to|of|in|on|at|for|with|and|or|by|be|is|as|up|etc|eg|one|that|it)$/;
 
 export const WEIGHTS = {
@@ -26,6 +26,9 @@ export const WEIGHTS = {
   loanword: -0.3,
   likeSense: 3,
   likeWord: 2,
+  likeGloss: 0,
+  mutual: 0,
+  focus: 0,
 };
 export type Features = Record<keyof typeof WEIGHTS, number>;
 
@@ -94,15 +97,17 @@ export class Equivalents {
         features: this.featuresOf(entry, reading, keys, pos, lang, target),
       }))
       .sort((a, b) => scoreOf(b) - scoreOf(a))
-      .slice(0, MAX_FINALISTS);
+      .slice(0, LIMITS.finalists);
     const [sense, word, ...vectors] = await this.embedder.dictionaryWords([
       senseText(reading),
       reading.entry.headword,
       ...finalists.map(({ entry }) => entry.headword),
+      ...finalists.map(({ entry }) => senseText({ sense: overlapOf(entry, keys).best })),
     ]);
     finalists.forEach(({ features }, at) => {
       features.likeSense = similarity(sense!, vectors[at]!);
       features.likeWord = similarity(word!, vectors[at]!);
+      features.likeGloss = similarity(sense!, vectors[at + finalists.length]!);
     });
     return finalists.sort((a, b) => scoreOf(b) - scoreOf(a));
   }
@@ -149,12 +154,15 @@ export class Equivalents {
       everyday: Number(isEveryday),
       class: pos === 'verb' && entry.wordClass === 'vs' ? 1 : classFit(pos, best),
       unlikely: -unlikeliness(best),
-      sameCharacters: Number(overlap > 0 && own.length > 1 && own.join() === theirs.join()),
+      sameCharacters: Number(own.length > 1 && own.join() === theirs.join()),
       sharedCharacters: shared / Math.max(own.length, theirs.length, 1),
       oneCharacter: Number(entry.headword.length === 1),
       loanword: Number(/^[ァ-ー]+$/.test(entry.headword)),
       likeSense: 0,
       likeWord: 0,
+      likeGloss: 0,
+      mutual: Number(glossKey(entry.senses[0]?.glosses[0] ?? '') === [...keys.keys()][0]),
+      focus: best.glosses.filter((gloss) => keys.has(glossKey(gloss))).length / best.glosses.length,
     };
   }
 }

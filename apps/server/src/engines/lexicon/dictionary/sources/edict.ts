@@ -76,6 +76,8 @@ function splitTags(field: string): { tags: string[]; gloss: string } {
 interface Spelling extends Omit<SourceEntry, 'spellings' | 'commonness'> {
   isCommon: boolean;
   isIrregular: boolean;
+  /** The reading as it is written, which for 珈琲 is in katakana. */
+  kana: string;
 }
 
 function parseLine(line: string): Spelling | null {
@@ -102,6 +104,7 @@ function parseLine(line: string): Spelling | null {
   return {
     headword: headword.normalize('NFKC'),
     reading: toHiragana(kana ?? headword),
+    kana: kana ?? headword,
     senses: senses.filter((sense) => sense.glosses.length > 0),
     literal,
     wordClass: allTags.find((tag) => CONJUGATION_CLASS.test(tag)),
@@ -124,21 +127,24 @@ function groupSpellings(text: string): Spelling[][] {
 /** `frequencyOf` tells, from 0 to 1, how often a spelling is met in running text. */
 export function parseEdict(text: string, frequencyOf: (word: string) => number): SourceEntry[] {
   return groupSpellings(text).map((spellings) => {
-    const merit = ({ headword, isCommon, isIrregular }: Spelling): number =>
-      2 * Number(isCommon) - 4 * Number(isIrregular) + frequencyOf(headword) + headword.length / 99;
-    const { isCommon, isIrregular, ...main } = spellings.reduce((a, b) =>
+    const merit = ({ headword, kana, isCommon, isIrregular }: Spelling): number =>
+      2 * Number(isCommon) -
+      4 * Number(isIrregular) +
+      frequencyOf(headword) +
+      frequencyOf(kana) / 2 +
+      headword.length / 99;
+    const { isCommon, isIrregular, kana, ...main } = spellings.reduce((a, b) =>
       merit(b) > merit(a) ? b : a,
     );
     const isKana = hasKanji(main.headword) && main.senses[0]?.usage.includes('kana');
-    const katakana = spellings.find(({ headword }) => !hasKanji(headword))?.headword;
-    const headword = isKana ? (katakana ?? main.reading) : main.headword;
+    const headword = isKana ? kana : main.headword;
     // A rare word must not take the credit for a common one that is written the same.
     const frequency = frequencyOf(headword) * (isCommon ? 0.5 : 0.3);
     return {
       ...main,
       headword,
       commonness: isIrregular && !isCommon ? 0 : (isCommon ? 0.5 : 0.1) + frequency,
-      spellings: [...spellings.map((spelling) => spelling.headword), headword, main.reading],
+      spellings: spellings.flatMap((spelling) => [spelling.headword, spelling.kana]),
     };
   });
 }

@@ -35,12 +35,23 @@ function readLines(file: string): string[] {
     .filter((line) => /^\S/.test(line));
 }
 
-function toSense(synset: string, lemma: string, pos: PartOfSpeech, uses: number): Sense {
-  const [head = '', gloss = ''] = synset.split(' | ');
-  const fields = head.split(' ');
-  const words = Array.from({ length: parseInt(fields[3] ?? '0', 16) }, (_, at) =>
+function wordsOf(synset: string): string[] {
+  const fields = synset.split(' ');
+  return Array.from({ length: parseInt(fields[3] ?? '0', 16) }, (_, at) =>
     fields[4 + 2 * at]!.replace(/\(.*/, '').replaceAll('_', ' '),
   );
+}
+
+/** Follows a noun's "derived from" pointers to a verb with the same opening. */
+function verbOf(noun: string, synset: string, synsets: Map<string, string>): string | undefined {
+  return [...synset.matchAll(/\+ (\d+) v /g)]
+    .flatMap(([, offset]) => wordsOf(synsets.get(`verb ${offset}`) ?? ''))
+    .find((verb) => verb.slice(0, 3) === noun.slice(0, 3));
+}
+
+function toSense(synset: string, lemma: string, pos: PartOfSpeech, uses: number): Sense {
+  const [head = '', gloss = ''] = synset.split(' | ');
+  const words = wordsOf(head);
   const isName = pos === 'noun' && !words.includes(lemma);
   const usage = [...head.matchAll(/;u (\d+)/g)].flatMap(([, id = '']) => USAGES[id] ?? []);
   return {
@@ -59,14 +70,16 @@ export function readWordnet(): SourceEntry[] {
       readLines(`data.${file}`).map((line) => [`${file} ${line.slice(0, 8)}`, line] as const),
     ),
   );
-  const words = new Map<string, { sense: Sense; rank: number }[]>();
+  const words = new Map<string, { sense: Sense; rank: number; verb?: string }[]>();
   for (const line of readLines('index.sense')) {
     const [, key = '', type = '', offset, rank, uses] =
       /^(.+)%(\d)\S* (\d+) (\d+) (\d+)/.exec(line) ?? [];
     const [file, pos] = FILES[type]!;
     const lemma = key.replaceAll('_', ' ');
-    const sense = toSense(synsets.get(`${file} ${offset}`)!, lemma, pos, Number(uses));
-    words.set(lemma, [...(words.get(lemma) ?? []), { sense, rank: Number(rank) }]);
+    const synset = synsets.get(`${file} ${offset}`)!;
+    const sense = toSense(synset, lemma, pos, Number(uses));
+    const verb = pos === 'noun' ? verbOf(lemma, synset, synsets) : undefined;
+    words.set(lemma, [...(words.get(lemma) ?? []), { sense, rank: Number(rank), verb }]);
   }
   return [...words].map(([headword, ranked]) => {
     const senses = ranked
@@ -79,6 +92,7 @@ export function readWordnet(): SourceEntry[] {
       reading: '',
       commonness,
       senses,
+      verb: ranked.find(({ verb }) => verb)?.verb,
       spellings: [headword.replaceAll('-', ' ')],
     };
   });

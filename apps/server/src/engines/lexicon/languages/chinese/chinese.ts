@@ -40,6 +40,7 @@ function innerWords(word: Word, dictionary: Dictionary): Word[] {
 
 export function loadChinese(dictionary: Dictionary, vocabulary: Vocabulary): Language {
   return {
+    lang: 'zh',
     split: (text) => splitChinese(text, dictionary),
     entriesOf: (run) => entriesOf(run, vocabulary),
     grammar: loadGrammar(new URL('./grammar.tsv', import.meta.url)),

@@ -42,12 +42,13 @@ const RULES: Record<string, ReadingRule[]> = {
   啊: [{ reading: 'a' }],
   东西: [{ reading: 'dōng xī', after: /^(?:方|两|走向|向|长|宽|南北)/ }, { reading: 'dōng xi' }],
   地方: [{ reading: 'dì fāng', after: /^(?:政府|官|法院|特色|戏)/ }, { reading: 'dì fang' }],
-  多少: [{ reading: 'duō shao' }],
-  告诉: [{ reading: 'gào su' }],
-  故事: [{ reading: 'gù shi' }],
-  地道: [{ reading: 'dì dao' }],
+
   大意: [{ reading: 'dà yi', before: /[太很心别]$/ }],
 };
+
+/** Where the dictionary has both, these are said with a neutral last syllable. */
+const USUALLY_NEUTRAL =
+  /^(?:多少|告诉|故事|地道|妻子|生意|大方|本事|买卖|人家|孙子|便宜|结实|琢磨|大爷|口音|出息|运气|起来|出来)$/;
 
 function withoutTones(pinyin: string): string {
   return pinyin.normalize('NFD').replace(/[\u0300\u0301\u0304\u030c]/g, '');
@@ -59,6 +60,8 @@ export function chooseReading(pieces: Piece[], at: number, entries: Entry[]): st
   const byRule = readingInContext(RULES, pieces, at);
   if (byRule) return byRule;
   const readings = entries.filter(({ senses }) => senses.length > 0).map(({ reading }) => reading);
+  const neutral = readings.find((reading) => / [a-zü]+$/.test(reading));
+  if (neutral && USUALLY_NEUTRAL.test(text)) return neutral;
   if ([...text].length === 1 || readings.includes(guess)) return guess;
   return (
     readings.find((reading) => withoutTones(reading) === withoutTones(guess)) ??

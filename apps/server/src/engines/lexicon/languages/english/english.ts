@@ -75,6 +75,7 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
 
 export function loadEnglish(dictionary: Dictionary, vocabulary: Vocabulary): Language {
   return {
+    lang: 'en',
     split: loadEnglishSplitter(dictionary),
     entriesOf: (run, next) => entriesOf(run, next, vocabulary),
     grammar: loadGrammar(new URL('./grammar.tsv', import.meta.url)),

@@ -23,7 +23,7 @@ function isWrittenSo(entry: Entry, spelling: string): boolean {
   return (
     hasKanji(spelling) ||
     entry.headword === spelling ||
-    entry.senses.some((sense) => sense.usage.includes('kana') || sense.equivalents)
+    entry.senses.some((sense) => sense.usage.includes('kana') || sense.isSetPhrase)
   );
 }
 
@@ -62,7 +62,8 @@ function phraseEntries(run: Word[], vocabulary: Vocabulary): Entry[] {
   const isWordAndGrammar = run.slice(1).every((word) => GRAMMATICAL.slice(0, 2).includes(word.pos));
   for (const { spelling, reading } of forms) {
     const entries = vocabulary.find('ja', spelling).filter((entry) => {
-      if (isFromPhrasebook(entry)) return startsWithWord;
+      const isSetPhrase = entry.senses[0]!.isSetPhrase || entry.headword === spelling;
+      if (isFromPhrasebook(entry) && isSetPhrase) return startsWithWord;
       const isKnown = isIdiom(entry) || (isCommon(entry) && !/^(?:verb|pronoun)/.test(run[0]!.pos));
       return (
         startsWithWord &&
@@ -78,6 +79,7 @@ function phraseEntries(run: Word[], vocabulary: Vocabulary): Entry[] {
 
 export function loadJapanese(dictionary: Dictionary, vocabulary: Vocabulary): Language {
   return {
+    lang: 'ja',
     split: loadJapaneseSplitter(dictionary),
     entriesOf: (run) =>
       run.length === 1

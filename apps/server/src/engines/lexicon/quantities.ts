@@ -1,0 +1,94 @@
+import { type Lang, LANGS } from '@lts/protocol';
+
+import type { Entry } from './dictionary/entry';
+import { joined, type Word } from './languages/word';
+import { readTable } from './tsv';
+
+const MAX_NUMBER_WORDS = 12;
+const MAX_UNIT_WORDS = 2;
+const NUMERAL = /\d+(?:[.,:]\d+)*%?|[a-z]+|./gu;
+
+const ENGLISH_UNITS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
+const ENGLISH_TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
+const DIGITS = new Map<string, number>([
+  ...ENGLISH_UNITS.split(' ').map((word, value) => [word, value] as const),
+  ...ENGLISH_TENS.split(' ').map((word, at) => [word, 20 + 10 * at] as const),
+  ...[...'零一二三四五六七八九'].map((numeral, value) => [numeral, value] as const),
+  ['〇', 0],
+  ['两', 2],
+]);
+const MULTIPLIERS = new Map(
+  Object.entries({
+    ...{ 十: 10, 百: 100, 千: 1000, 万: 1e4, 亿: 1e8, 億: 1e8 },
+    ...{ hundred: 100, thousand: 1000, million: 1e6, billion: 1e9 },
+  }),
+);
+
+const UNITS = readTable<Lang>(new URL('./phrasebook/units.tsv', import.meta.url));
+
+/** A number in digits. Numerals that make no one number, as in 三四 or 3 4, give nothing. */
+function inDigits(numerals: string[]): string | undefined {
+  if (numerals.length === 1 && /^\d/.test(numerals[0]!)) return numerals[0];
+  if (numerals.length > 2 && numerals.every((n) => n.length === 1 && DIGITS.has(n))) {
+    return numerals.map((numeral) => DIGITS.get(numeral)).join('');
+  }
+  const groups: number[] = [];
+  for (const [at, numeral] of numerals.entries()) {
+    const multiplier = MULTIPLIERS.get(numeral);
+    if (multiplier) {
+      const smaller = groups.splice(groups.findLastIndex((group) => group >= multiplier) + 1);
+      groups.push((smaller.reduce((a, b) => a + b, 0) || 1) * multiplier);
+      continue;
+    }
+    const value = DIGITS.get(numeral) ?? Number(numeral.replaceAll(',', ''));
+    const last = groups.at(-1);
+    if (Number.isNaN(value) || (last && (last % 10 !== 0 || value >= last))) return undefined;
+    // 两千五 is 2500, but 二千五 is 2005 in Japanese, so neither is guessed.
+    if (at === numerals.length - 1 && /^[百千万]$/.test(numerals[at - 1] ?? '')) return undefined;
+    groups.push(value);
+  }
+  return String(Math.round(groups.reduce((a, b) => a + b, 0)));
+}
+
+function entryFor(run: Word[], lang: Lang): Entry | undefined {
+  const text = run.map((word) => word.text.toLowerCase()).join(lang === 'en' ? ' ' : '');
+  const pieces = (text.match(NUMERAL) ?? []).filter((piece) => /[^ -]/.test(piece));
+  const isNumeral = (piece: string): boolean =>
+    /^\d/.test(piece) || DIGITS.has(piece) || MULTIPLIERS.has(piece);
+  const count = [...pieces, ''].findIndex((piece) => !isNumeral(piece));
+  const digits = count > 0 ? inDigits(pieces.slice(0, count)) : undefined;
+  const suffix = pieces.slice(count).join('');
+  const unit = UNITS.find((row) => row[lang].split('/').includes(`_${suffix}`));
+  if (!digits || (suffix && !unit)) return undefined;
+  const [ja, en, zh] = LANGS.map((reader) => [
+    (unit?.[reader].split('/')[0] ?? '_').replace('_', digits),
+  ]);
+  const singular = digits === '1' ? [en![0]!.replace('people', 'person').replace(/s\b/, '')] : en!;
+  const equivalents = { ja: ja!, en: singular, zh: zh! };
+  return {
+    headword: lang === 'en' ? text : joined(run),
+    reading: '',
+    commonness: 1,
+    senses: [{ glosses: singular, pos: ['number'], usage: [], equivalents }],
+  };
+}
+
+/** The number that starts at a word, with its unit, as an entry that says it in digits. */
+export function quantityAt(
+  words: Word[],
+  start: number,
+  end: number,
+  lang: Lang,
+): { run: Word[]; entry: Entry } | undefined {
+  let stop = start;
+  const limit = Math.min(end, start + MAX_NUMBER_WORDS);
+  while (stop < limit && (words[stop]!.pos === 'number' || words[stop]!.text === '-')) stop += 1;
+  if (words[start]!.pos !== 'number') return undefined;
+  for (stop = Math.min(end, stop + MAX_UNIT_WORDS); stop > start; stop -= 1) {
+    const run = words.slice(start, stop);
+    const entry = run.at(-1)!.text === '-' ? undefined : entryFor(run, lang);
+    if (entry) return { run, entry };
+  }
+  return undefined;
+}
