@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { useIsSelecting } from '@/features/cards/hooks/useSelection';
 import { catalogues, ownNameOf } from '@/strings';
 import { InterfaceLangContext } from '@/theme/typography';
 
@@ -28,6 +29,8 @@ export function Half({
   onChoose,
   children,
 }: HalfProps): ReactElement {
+  // The owner's selection bar takes the picker's place.
+  const isSelecting = useIsSelecting();
   return (
     <InterfaceLangContext value={lang}>
       <View
@@ -37,7 +40,7 @@ export function Half({
         style={isTurned && { transform: [{ rotate: '180deg' }] }}
       >
         {children}
-        <View className="gap-1 px-4 pb-2 pt-1">
+        <View className={`gap-1 px-4 pb-2 pt-1 ${isSelecting && !isTurned ? 'hidden' : ''}`}>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <OfferLine session={session} readerLang={lang} sourceLangs={[otherLang]} />
             <NotRecordedMark />

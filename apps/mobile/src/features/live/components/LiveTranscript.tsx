@@ -9,6 +9,7 @@ import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { shadows } from '@/theme/shadows';
 
 import { useFollowing } from '../hooks/useFollowing';
+import { useSelectionInView } from '../hooks/useSelectionInView';
 import { TranscriptLine } from './TranscriptLine';
 
 const keyOf = ({ id }: LiveLine): string => id;
@@ -26,7 +27,12 @@ export function LiveTranscript({ lines, children }: LiveTranscriptProps): ReactE
   const isSelecting = useIsSelecting();
   const { isFollowing, follow, scrollProps } = useFollowing(list, isSelecting);
   return (
-    <View role="region" aria-label={live.transcript} className="flex-1">
+    <View
+      role="region"
+      aria-label={live.transcript}
+      className="flex-1"
+      onLayout={useSelectionInView(list)}
+    >
       {lines.length === 0 ? (
         <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-4 p-4">
           {children}

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
-import { type ReactElement, type Ref, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type RefObject, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Segment } from '@/domain/sessions/session';
 import { TranscriptLine } from '@/features/live/components/TranscriptLine';
+import { useSelectionInView } from '@/features/live/hooks/useSelectionInView';
 import { Loaded } from '@/features/shell/components/Loaded';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { useLocalQuery } from '@/features/shell/hooks/useLocalQuery';
@@ -16,7 +17,7 @@ const ANY_PART_VISIBLE = { minimumViewTime: 0 };
 export type TranscriptList = FlashListRef<Segment | null>;
 
 interface StoredTranscriptProps {
-  ref: Ref<TranscriptList>;
+  list: RefObject<TranscriptList | null>;
   sessionId: string;
   lineCount: number;
   /** The position of the line to open at. */
@@ -26,7 +27,7 @@ interface StoredTranscriptProps {
 
 /** Reads only the page of lines in view and the one on each side, so that length costs nothing. */
 export function StoredTranscript({
-  ref,
+  list,
   sessionId,
   lineCount,
   marked,
@@ -64,11 +65,16 @@ export function StoredTranscript({
   );
 
   return (
-    <View role="region" aria-label={live.transcript} className="flex-1">
+    <View
+      role="region"
+      aria-label={live.transcript}
+      className="flex-1"
+      onLayout={useSelectionInView(list)}
+    >
       <Loaded query={query}>
         {() => (
           <FlashList
-            ref={ref}
+            ref={list}
             tabIndex={0}
             data={rows}
             renderItem={renderRow}

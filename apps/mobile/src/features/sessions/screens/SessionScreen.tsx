@@ -8,6 +8,7 @@ import { MessagePanel } from '@/components/MessagePanel';
 import { RoundButton } from '@/components/RoundButton';
 import type { SessionSummary } from '@/domain/sessions/session';
 import { SelectionBar } from '@/features/cards/components/SelectionBar';
+import { useIsSelecting } from '@/features/cards/hooks/useSelection';
 import { Loaded } from '@/features/shell/components/Loaded';
 import { Page } from '@/features/shell/components/Page';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
@@ -30,6 +31,7 @@ interface SessionBodyProps {
 function SessionBody({ session, lineCount, marked }: SessionBodyProps): ReactElement {
   const { common, sessions } = useCatalogue();
   const list = useRef<TranscriptList>(null);
+  const isSelecting = useIsSelecting();
   const [dialog, setDialog] = useState<'share' | 'rename' | 'delete' | null>(null);
   const close = (): void => setDialog(null);
   const header = (
@@ -49,7 +51,7 @@ function SessionBody({ session, lineCount, marked }: SessionBodyProps): ReactEle
   return (
     <>
       <StoredTranscript
-        ref={list}
+        list={list}
         sessionId={session.id}
         lineCount={lineCount}
         marked={marked}
@@ -57,7 +59,7 @@ function SessionBody({ session, lineCount, marked }: SessionBodyProps): ReactEle
       />
       <SelectionBar />
       {/* A Session under way, reached from one of its cards, is still being written. */}
-      {session.endedAt !== null && (
+      {session.endedAt !== null && !isSelecting && (
         <View className="flex-row items-center gap-3 border-t border-border px-4 py-2">
           <Button
             isCompact

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
@@ -8,6 +9,8 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { shadows } from '@/theme/shadows';
 
+import { paths } from '../services/navigation';
+
 const LOOKS = {
   info: { icon: 'chosen', tone: 'inverse', fill: 'bg-ink' },
   danger: { icon: 'problem', tone: 'inverse', fill: 'bg-danger-ink' },
@@ -15,11 +18,12 @@ const LOOKS = {
 } as const;
 
 function Toast({ message }: MessageComponentProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const { icon, tone, fill } = LOOKS[message.type as keyof typeof LOOKS];
   return (
     <View
       className="w-full max-w-xl self-center px-4"
-      style={{ paddingTop: useSafeAreaInsets().top + 8 }}
+      style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 8 }}
     >
       <View
         role="alert"
@@ -36,5 +40,9 @@ function Toast({ message }: MessageComponentProps): ReactElement {
 }
 
 export function Toasts(): ReactElement {
-  return <FlashMessage position="top" animated={!useReducedMotion()} MessageComponent={Toast} />;
+  // In Face-to-face the top half is the partner's, and toasts are for the owner.
+  const position = usePathname() === paths.faceToFace ? 'bottom' : 'top';
+  return (
+    <FlashMessage position={position} animated={!useReducedMotion()} MessageComponent={Toast} />
+  );
 }
