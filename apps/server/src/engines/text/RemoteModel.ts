@@ -87,6 +87,10 @@ export class RemoteModel implements TextModel {
         },
       }),
     });
+    if (!response.ok) {
+      await response.body?.cancel();
+      throw new Error('The request was refused.');
+    }
     const events = response
       .body!.pipeThrough(new TextDecoderStream())
       .pipeThrough(new EventSourceParserStream());
@@ -99,7 +103,7 @@ export class RemoteModel implements TextModel {
       if (choice?.finish_reason) return { text, isWhole: choice.finish_reason === 'stop' };
       if (text.length > MAX_OUTPUT_LENGTH) return { text, isWhole: false };
     }
-    throw new Error('The reply was refused or broke off.');
+    throw new Error('The reply broke off.');
   }
 
   /** A redirect is refused, so that what people say goes to the named server alone. */

@@ -16,10 +16,11 @@ const MIN_LOOP_LETTERS = 16;
 const MAX_LENGTH_RATIO = 3;
 const LENGTH_ALLOWANCE = 12;
 
-const QUESTION = /([?？]|(です|ます|ません|でしょう)か|[吗呢])[\s。.]*$/u;
+const QUESTION = /([?？]|((?<!そう)です|ます|ません|でしょう)か|[吗呢])[\s。.]*$/u;
 const REPLY =
-  /^(yes|no|sure|of course|certainly|go ahead)\b|^(はい|いいえ|ええ、|もちろん|どうぞ)|^(是的|不是|当然|好的|可以|没问题)[，。！]/iu;
-const PROMPT_MARKUP = /<[|｜]|\[(source text|background information)\]|【(待翻译文本|背景信息)】/iu;
+  /^(yes|no|sure|of course|certainly|go ahead)\b|^(はい|いいえ|ええ、|もちろん)|^(是的|当然(可以)?|好的|可以|没问题)[，。！]/iu;
+const PROMPT_MARKUP =
+  /<[|｜]|<\/?think>|\[(source text|background information)\]|【(待翻译文本|背景信息)】/iu;
 
 function count(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;

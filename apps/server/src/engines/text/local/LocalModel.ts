@@ -3,10 +3,9 @@ import { join, resolve } from 'node:path';
 
 import type { EngineState } from '@lts/protocol';
 
-import type { HubModel, ModelStore } from '../../models/hub';
+import { ensureHubModel, type ModelStore } from '../../models/hub';
 import { EngineProcess, EngineUnavailableError } from '../../process/EngineProcess';
 import type { GenerateOptions, Output, Prompt, Role, TextModel } from '../textModel';
-import type { DownloadMethods } from './downloadProcess';
 import { readHubFile } from './hubFile';
 import type { LlamaConfig, LlamaMethods } from './llamaProcess';
 
@@ -20,8 +19,7 @@ let lastDownload: Promise<unknown> = Promise.resolve();
 
 /** A GGUF file, from the hub or on disk, that runs in a child process. */
 export class LocalModel implements TextModel {
-  private isOff = false;
-  private downloader?: EngineProcess<DownloadMethods>;
+  private readonly switchedOff = new AbortController();
   private engine?: EngineProcess<LlamaMethods>;
 
   constructor(
@@ -30,8 +28,8 @@ export class LocalModel implements TextModel {
     private readonly store: ModelStore,
   ) {
     this.start(source).catch((error: Error) => {
-      if (this.isOff) return;
-      this.isOff = true;
+      if (this.switchedOff.signal.aborted) return;
+      this.switchedOff.abort();
       console.warn(
         `No ${role}: ${WITHOUT[role]}. ${error.message} ${role.toUpperCase()} can name a GGUF ` +
           'file on the hub or on disk, the URL of an OpenAI-compatible server, or none.',
@@ -44,12 +42,12 @@ export class LocalModel implements TextModel {
   }
 
   state(): EngineState {
-    return this.isOff ? 'none' : (this.engine?.state() ?? 'loading');
+    return this.switchedOff.signal.aborted ? 'none' : (this.engine?.state() ?? 'loading');
   }
 
   async close(): Promise<void> {
-    this.isOff = true;
-    await Promise.all([this.downloader?.close(), this.engine?.close()]);
+    this.switchedOff.abort();
+    await this.engine?.close();
   }
 
   async generate(prompt: Prompt, { signal, onText }: GenerateOptions): Promise<Output> {
@@ -59,7 +57,7 @@ export class LocalModel implements TextModel {
 
   private async start(source: string): Promise<void> {
     const config: LlamaConfig = { modelPath: await this.findFile(source), role: this.role };
-    if (this.isOff) return;
+    if (this.switchedOff.signal.aborted) return;
     this.engine = new EngineProcess({
       name: this.role,
       moduleUrl: new URL('./llamaProcess.ts', import.meta.url),
@@ -76,26 +74,11 @@ export class LocalModel implements TextModel {
     if (!hubFile) throw new Error(`There is no file ${source}.`);
     const path = join(this.store.modelsDir, hubFile.model.repo, hubFile.file);
     if (existsSync(path)) return path;
-    const download = lastDownload.then(() => this.download(hubFile.model));
+    const download = lastDownload.then(() =>
+      ensureHubModel(hubFile.model, this.store, this.switchedOff.signal),
+    );
     lastDownload = download.catch(() => undefined);
     await download;
     return path;
-  }
-
-  private async download(model: HubModel): Promise<void> {
-    if (this.isOff) return;
-    const downloader = (this.downloader = new EngineProcess<DownloadMethods>({
-      name: `${this.role}'s download`,
-      moduleUrl: new URL('./downloadProcess.ts', import.meta.url),
-      config: this.store,
-    }));
-    await downloader.start();
-    const fault = await downloader
-      .call('download', model, {
-        onProgress: (percent: number) => console.log(`Downloading the ${this.role}: ${percent}%`),
-      })
-      .catch(() => `Its download stopped. Check the space in ${this.store.modelsDir}.`);
-    await downloader.close();
-    if (fault) throw new Error(fault);
   }
 }

@@ -25,9 +25,10 @@ export type LlamaMethods = {
 
 export async function load({ modelPath, role }: LlamaConfig): Promise<LlamaMethods> {
   const llama = await getLlama({ build: 'never', skipDownload: true });
-  // The default is at least four threads, which wait on each other where there are fewer cores.
-  const threads = Math.min(availableParallelism(), Math.max(4, llama.cpuMathCores));
-  llama.maxThreads = threads;
+  // llama.cpp's threads spin while they wait for each other, so one that loses its core to the
+  // recogniser stalls them all. On every core it ran tens of times slower than on half of them.
+  const threads = Math.max(1, Math.min(Math.floor(availableParallelism() / 2), llama.cpuMathCores));
+  llama.maxThreads = Math.max(2, threads);
   const model = await llama.loadModel({ modelPath });
   const format = chatFormatOf(model);
   const openLane = async (
@@ -40,7 +41,7 @@ export async function load({ modelPath, role }: LlamaConfig): Promise<LlamaMetho
   const cardLane = await openLane(
     role === 'explainer'
       ? { contextSize: EXPLAINER_CONTEXT_TOKENS, threads }
-      : { contextSize: TRANSLATOR_CONTEXT_TOKENS, threads: Math.ceil(threads / 4) },
+      : { contextSize: TRANSLATOR_CONTEXT_TOKENS, threads: Math.ceil(threads / 2) },
   );
   const liveLane =
     role === 'explainer'
