@@ -1,6 +1,6 @@
 import { EngineProcess } from '../process/EngineProcess';
 import { outlastRestarts } from './outlastRestarts';
-import type { Recogniser, Recognition, RecognitionJob, Transcript } from './recogniser';
+import type { Recogniser, Recognition, RecognitionJob } from './recogniser';
 import type { RecogniserConfig, RecogniserMethods } from './recogniserEngine';
 
 export class RecogniserProcess extends EngineProcess<RecogniserMethods> implements Recogniser {
@@ -11,7 +11,7 @@ export class RecogniserProcess extends EngineProcess<RecogniserMethods> implemen
 
   recognise(job: RecognitionJob, signal: AbortSignal): Recognition {
     let english!: Recognition['english'];
-    const transcript = new Promise<Transcript>((onProgress, reject) => {
+    const heard: Recognition['heard'] = new Promise((onProgress, reject) => {
       const call = (): Promise<string | null> =>
         this.call('recognise', job, { signal, onProgress });
       english = outlastRestarts(this, call, signal).catch((error: Error) => {
@@ -19,6 +19,6 @@ export class RecogniserProcess extends EngineProcess<RecogniserMethods> implemen
         return null;
       });
     });
-    return { transcript, english };
+    return { heard, english };
   }
 }

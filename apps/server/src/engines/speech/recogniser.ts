@@ -10,6 +10,8 @@ export interface RecognitionJob {
   samples: Int16Array;
   /** How many of the samples come before the speech ends. */
   speechLength: number;
+  /** Places in the samples where another language might begin. */
+  pauses: number[];
   langs: Lang[];
   /** The language of the line before, which settles a close call. */
   previousLang?: Lang;
@@ -28,9 +30,15 @@ export interface Transcript extends Draft {
   noSpeech: number;
 }
 
+/** Whisper reads one language at a time, and would drop or translate the other. */
+export interface LanguageChange {
+  /** One of the job's `pauses`. */
+  changesAt: number;
+}
+
 export interface Recognition {
-  transcript: Promise<Transcript>;
-  /** Follows the transcript. Null if it was not wanted, or the line is English. */
+  heard: Promise<Transcript | LanguageChange>;
+  /** Follows a transcript, and never rejects. Null if it was not wanted, or the line is English. */
   english: Promise<string | null>;
 }
 

@@ -1,9 +1,9 @@
 import { SAMPLE_RATE_HZ } from '@lts/protocol';
 
 import type { CallContext } from '../process/messages';
+import { Transcriber } from './decoding/Transcriber';
 import type { WhisperFiles } from './ensureSpeechModels';
 import type { RecognitionJob } from './recogniser';
-import { Transcriber } from './transcribe';
 import { Turns, type Urgency } from './Turns';
 import { Whisper } from './Whisper';
 
@@ -13,12 +13,15 @@ export interface RecogniserConfig {
 }
 
 export type RecogniserMethods = {
-  /** Reports the transcript as soon as there is one, and resolves to its English. */
+  /** Reports what it heard as soon as it knows, and resolves to the English of it. */
   recognise(job: RecognitionJob, context: CallContext): Promise<string | null>;
 };
 
-const MIN_WINDOW_SECONDS = 8;
-const SILENCE_AFTER_SECONDS = 2;
+/** Whisper learnt on 30 s windows. It errs a little more in a shorter one, which a partial can afford. */
+function windowSeconds({ samples, isPartial }: RecognitionJob): number {
+  const seconds = samples.length / SAMPLE_RATE_HZ;
+  return isPartial ? Math.max(3, seconds + 0.5) : Math.max(8, seconds + 2);
+}
 
 export async function load({ files, threads }: RecogniserConfig): Promise<RecogniserMethods> {
   const whisper = await Whisper.open(files, threads);
@@ -27,14 +30,13 @@ export async function load({ files, threads }: RecogniserConfig): Promise<Recogn
     async recognise(job, { signal, report }) {
       let urgency: Urgency = job.isPartial ? 'partial' : 'final';
       const gate = turns.gateFor(() => urgency, signal);
-      const seconds = job.samples.length / SAMPLE_RATE_HZ + SILENCE_AFTER_SECONDS;
-      const tree = await whisper.hear(job.samples, Math.max(seconds, MIN_WINDOW_SECONDS), gate);
+      const tree = await whisper.hear(job.samples, windowSeconds(job), gate);
       const transcriber = new Transcriber(tree, whisper.vocabulary, job);
-      const transcript = await transcriber.transcribe();
-      report(transcript);
-      if (!job.wantsEnglish || transcript.lang === 'en') return null;
+      const heard = (await transcriber.findLanguageChange()) ?? (await transcriber.transcribe());
+      report(heard);
+      if (!job.wantsEnglish || 'changesAt' in heard || heard.lang === 'en') return null;
       urgency = 'translation';
-      return transcriber.translate(transcript.lang);
+      return transcriber.translate(heard.lang);
     },
   };
 }

@@ -33,7 +33,7 @@ export class RecentAudio {
     if (erased === 0) return;
     this.samples.copyWithin(0, erased, this.length).fill(0, this.length - erased, this.length);
     this.length -= erased;
-    this.firstFrame = frame;
+    this.firstFrame += Math.floor(erased / FRAME_SAMPLES);
   }
 
   private offsetOf(frame: number): number {

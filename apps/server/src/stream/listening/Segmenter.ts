@@ -1,28 +1,32 @@
 import { framesIn } from './frames';
 
-export const G = {
-  on: 0.5,
-  off: 0.35,
-  lead: 320,
-  pause: 130,
-  min: 96,
-  silences: [
-    [0, 560],
-    [6000, 400],
-    [12000, 200],
-  ],
-  max: 18000,
-};
+const STARTS_AT_PROBABILITY = 0.5;
+const GOES_ON_AT_PROBABILITY = 0.35;
+/** Soft beginnings are not detected, so an utterance takes in what came just before. */
+const LEAD_FRAMES = framesIn(320);
+/** Anything shorter is a click. */
+const MIN_SPEECH_FRAMES = framesIn(128);
+const PAUSE_FRAMES = framesIn(128);
+export const MAX_UTTERANCE_FRAMES = framesIn(18_000);
 /** A speaker who never pauses is cut at the least speech-like moment of this last stretch. */
 const CUT_SEARCH_FRAMES = framesIn(4000);
 
-/** Frames of a stream, ends exclusive. */
-export interface Stretch {
-  /** With some silence before and after the speech, since soft edges are not detected. */
+/** The longer someone has talked, the shorter the silence that ends the line. */
+function endingSilenceFrames(spokenFrames: number): number {
+  if (spokenFrames < framesIn(6000)) return framesIn(544);
+  return spokenFrames < framesIn(12_000) ? framesIn(416) : framesIn(192);
+}
+
+/** A span of frames, end exclusive. */
+export interface Frames {
   from: number;
   to: number;
-  speechFrom: number;
-  speechTo: number;
+}
+
+/** An utterance, or as much of it as there is so far, with a little silence at each end. */
+export interface Stretch extends Frames {
+  /** The runs of speech in it, between which the speaker paused. Never empty. */
+  speech: Frames[];
 }
 
 export interface SegmenterEvent {
@@ -34,81 +38,86 @@ export interface SegmenterEvent {
   stretch: Stretch;
 }
 
-interface OpenUtterance extends Omit<Stretch, 'to'> {
-  speechFrames: number;
-  paused?: Stretch;
+export function speechSpanOf({ speech }: Stretch): Frames {
+  return { from: speech[0]!.from, to: speech.at(-1)!.to };
+}
+
+export function spokenFramesOf(speech: Frames[]): number {
+  return speech.reduce((sum, { from, to }) => sum + to - from, 0);
+}
+
+/** The parts of a stretch before and from a frame that has speech on both sides. */
+export function splitAt({ from, to, speech }: Stretch, frame: number): [Stretch, Stretch] {
+  const part = (start: number, end: number): Stretch => ({
+    from: start,
+    to: end,
+    speech: speech
+      .map((run) => ({ from: Math.max(run.from, start), to: Math.min(run.to, end) }))
+      .filter((run) => run.from < run.to),
+  });
+  return [part(from, frame), part(frame, to)];
 }
 
 /** Cuts a stream into utterances, from the probability of speech in each frame. */
 export class Segmenter {
   private frameCount = 0;
   private lastEnd = 0;
-  private open?: OpenUtterance;
+  /** It stops growing at a pause, and catches up if the speaker goes on. */
+  private open?: Stretch;
+  private isPaused = false;
+  private isTold = false;
   private readonly recent: number[] = [];
 
   /** Audio before this frame will not be asked for again. */
   get oldestNeededFrame(): number {
-    return this.open?.from ?? Math.max(this.lastEnd, this.frameCount - framesIn(G.lead));
+    return this.open?.from ?? Math.max(this.lastEnd, this.frameCount - LEAD_FRAMES);
   }
 
   advance(probability: number): SegmenterEvent | null {
-    const frame = this.frameCount;
-    const isSpeech = probability >= (this.open && !this.open.paused ? G.off : G.on);
-    if (isSpeech) {
-      this.open ??= {
-        from: this.oldestNeededFrame,
-        speechFrom: frame,
-        speechTo: frame,
-        speechFrames: 0,
-      };
-      Object.assign(this.open, {
-        speechTo: frame + 1,
-        speechFrames: this.open.speechFrames + 1,
-        paused: undefined,
-      });
-    }
-    this.frameCount += 1;
+    const from = this.oldestNeededFrame;
+    const to = ++this.frameCount;
     if (this.recent.push(probability) > CUT_SEARCH_FRAMES) this.recent.shift();
 
-    const { open } = this;
-    if (!open) return null;
-    if (!isSpeech) return this.inSilence(open);
-    if (this.frameCount - open.from >= framesIn(G.max)) return this.cutMidSpeech(open);
-    return this.tell('speaking', open);
+    const goesOn = this.open !== undefined && !this.isPaused;
+    if (probability < (goesOn ? GOES_ON_AT_PROBABILITY : STARTS_AT_PROBABILITY)) {
+      return this.open ? this.inSilence(this.open) : null;
+    }
+    const speech = [...(this.open?.speech ?? [])];
+    speech.push({ from: goesOn ? speech.pop()!.from : to - 1, to });
+    this.open = { from, to, speech };
+    this.isPaused = false;
+    return to - from >= MAX_UTTERANCE_FRAMES ? this.cutMidSpeech(this.open) : this.tell('speaking');
   }
 
   /** Ends the utterance, if there is one. */
   finish(): SegmenterEvent | null {
-    const event = this.open ? this.tell('ended', this.open) : null;
+    const event = this.tell('ended');
     this.lastEnd = event?.stretch.to ?? this.lastEnd;
     this.open = undefined;
+    this.isTold = false;
     return event;
   }
 
-  private inSilence(open: OpenUtterance): SegmenterEvent | null {
-    const silentFrames = this.frameCount - open.speechTo;
-    const [, neededMs] = G.silences.findLast(
-      ([afterMs]) => open.speechTo - open.speechFrom >= framesIn(afterMs!),
-    )!;
-    if (silentFrames >= framesIn(neededMs!)) return this.finish();
-    if (silentFrames !== framesIn(G.pause)) return null;
-    open.paused = this.stretchOf(open);
-    return this.tell('paused', open);
+  private inSilence(open: Stretch): SegmenterEvent | null {
+    const { from, to } = speechSpanOf(open);
+    const silentFrames = this.frameCount - to;
+    if (silentFrames >= endingSilenceFrames(to - from)) return this.finish();
+    if (this.isPaused) return null;
+    this.open = { ...open, to: this.frameCount };
+    this.isPaused = silentFrames === PAUSE_FRAMES;
+    return this.isPaused ? this.tell('paused') : null;
   }
 
-  private cutMidSpeech(open: OpenUtterance): SegmenterEvent {
-    const cut =
-      this.frameCount - this.recent.length + this.recent.lastIndexOf(Math.min(...this.recent));
-    this.open = { ...open, from: cut, speechFrom: cut };
-    return { type: 'ended', stretch: { ...this.stretchOf(open), to: cut, speechTo: cut } };
+  private cutMidSpeech(open: Stretch): SegmenterEvent {
+    const quietest = this.recent.lastIndexOf(Math.min(...this.recent));
+    const [stretch, rest] = splitAt(open, this.frameCount - this.recent.length + quietest);
+    this.open = rest;
+    return { type: 'ended', stretch };
   }
 
-  /** A click is too short to be told of. */
-  private tell(type: SegmenterEvent['type'], open: OpenUtterance): SegmenterEvent | null {
-    return open.speechFrames < framesIn(G.min) ? null : { type, stretch: this.stretchOf(open) };
-  }
-
-  private stretchOf({ from, speechFrom, speechTo, paused }: OpenUtterance): Stretch {
-    return paused ?? { from, to: this.frameCount, speechFrom, speechTo };
+  private tell(type: SegmenterEvent['type']): SegmenterEvent | null {
+    if (!this.open) return null;
+    this.isTold ||= spokenFramesOf(this.open.speech) >= MIN_SPEECH_FRAMES;
+    return this.isTold ? { type, stretch: this.open } : null;
   }
 }

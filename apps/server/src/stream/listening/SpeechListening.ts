@@ -4,9 +4,10 @@ import type { Listening, ListeningOptions } from '../../engines/engines';
 import type { Recogniser } from '../../engines/speech/recogniser';
 import type { DetectorMemory, SpeechDetector } from '../../engines/speech/speechDetector';
 import { framesIn } from './frames';
+import type { Hearing } from './Pass';
 import { RecentAudio } from './RecentAudio';
 import { Segmenter, type SegmenterEvent, type Stretch } from './Segmenter';
-import { type Hearing, Utterance } from './Utterance';
+import { Utterance } from './Utterance';
 
 /** The longest utterance, and time for the detector to restart. */
 const BUFFER_FRAMES = framesIn(60_000);
@@ -35,7 +36,7 @@ export class SpeechListening implements Listening {
   ) {
     // Each line that holds audio waits on this signal, and quick replies make many.
     setMaxListeners(Infinity, this.lifetime.signal);
-    this.hearing = { recogniser, audio: this.audio, options, signal: this.lifetime.signal };
+    this.hearing = { recogniser, options, signal: this.lifetime.signal };
   }
 
   private get isReleased(): boolean {
@@ -51,7 +52,7 @@ export class SpeechListening implements Listening {
   async finish(): Promise<void> {
     this.isFinishing = true;
     await this.detecting;
-    if (!this.isReleased) this.handle(this.segmenter.finish());
+    this.handle(this.segmenter.finish());
     await this.reported;
   }
 
@@ -70,7 +71,6 @@ export class SpeechListening implements Listening {
       const job = { samples, memory: this.detectorMemory };
       const { probabilities, memory } = await this.detector.detect(job, this.lifetime.signal);
       samples.fill(0);
-      if (this.isReleased) return;
       this.detectorMemory = memory;
       for (const probability of probabilities) {
         this.detectedFrames += 1;
@@ -81,15 +81,11 @@ export class SpeechListening implements Listening {
   }
 
   private handle(event: SegmenterEvent | null): void {
-    if (!event) return;
+    if (!event || this.isReleased) return;
     const { type, stretch } = event;
-    const utterance = (this.utterance ??= new Utterance(this.hearing, stretch.speechFrom));
-    if (type === 'speaking') {
-      // A partial must be news, and must not appear ahead of the line before it.
-      const isUpToDate = stretch.to === this.audio.frameCount && this.backlogFrames === 0;
-      utterance.speaking(stretch, isUpToDate);
-    } else if (type === 'paused') utterance.paused(stretch);
-    else this.end(utterance, stretch);
+    this.utterance ??= new Utterance(this.hearing, this.audio, () => this.backlogFrames === 0);
+    if (type === 'ended') this.end(this.utterance, stretch);
+    else this.utterance[type](stretch);
   }
 
   private end(utterance: Utterance, stretch: Stretch): void {
@@ -101,10 +97,12 @@ export class SpeechListening implements Listening {
       ([finished]) => {
         this.backlogFrames -= frames;
         if (this.isReleased) return;
-        if (finished) {
-          this.hearing.previousLang = finished.line.lang;
-          this.options.onFinal(finished.line, finished.toEnglish);
-        } else if (utterance.isShown) this.options.onRetracted(utterance.id);
+        const isReplaced = finished.some(({ line }) => line.id === utterance.id);
+        if (utterance.isShown && !isReplaced) this.options.onRetracted(utterance.id);
+        for (const { line, toEnglish } of finished) {
+          this.hearing.previousLang = line.lang;
+          this.options.onFinal(line, toEnglish);
+        }
       },
       () => this.fail(),
     );

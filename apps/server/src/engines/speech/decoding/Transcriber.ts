@@ -1,0 +1,103 @@
+import { type Hint, type Lang, SAMPLE_RATE_HZ } from '@lts/protocol';
+
+import type { LanguageChange, RecognitionJob, Transcript } from '../recogniser';
+import { SAMPLES_PER_FRAME } from '../Whisper';
+import { toSimplified, toTraditional } from './chineseScript';
+import { HintMatcher } from './HintMatcher';
+import { evidenceOfChange, type LanguageOdds, likelyLanguages } from './languages';
+import { findReadings, type Reading, S, type Search, tokensOf } from './search';
+import { TokenNode, type TokenTree } from './TokenTree';
+import type { Vocabulary } from './Vocabulary';
+
+export const T = { trWidth: 3 };
+/** In favour of the language of the line before. */
+const STAYING_BONUS = 0.5;
+/** More than anyone says, so that a loop comes to an end. */
+const TOKENS_PER_SECOND = 14;
+const SPARE_TOKENS = 10;
+
+function matcherFor(hints: Hint[], lang: Lang): HintMatcher {
+  const phrases = hints.filter((hint) => hint.lang === lang).map(({ text }) => text);
+  if (lang !== 'zh') return new HintMatcher(phrases, lang);
+  return new HintMatcher([...phrases.map(toSimplified), ...phrases.map(toTraditional)], lang);
+}
+
+/** Reads one encoded utterance: its language, its words, and its English. */
+export class Transcriber {
+  private readonly root: TokenNode;
+
+  constructor(
+    private readonly tree: TokenTree,
+    private readonly vocabulary: Vocabulary,
+    private readonly job: RecognitionJob,
+  ) {
+    this.root = new TokenNode(vocabulary.instruction('startoftranscript'));
+  }
+
+  /** Asks for the language on each side of each pause, by letting the decoder hear that side only. */
+  async findLanguageChange(): Promise<LanguageChange | null> {
+    const { langs, pauses, speechLength } = this.job;
+    if (langs.length < 2) return null;
+    const hearing = (from: number, to: number): TokenNode =>
+      new TokenNode(this.root.token, undefined, [from / SAMPLES_PER_FRAME, to / SAMPLES_PER_FRAME]);
+    const sides = pauses.map((at) => [hearing(0, at), hearing(at, speechLength)] as const);
+    await this.tree.evaluate([this.root, ...sides.flat()]);
+    const evidence = sides.map(([before, after]) =>
+      evidenceOfChange(langs, this.oddsAt(before), this.oddsAt(after)),
+    );
+    const strongest = Math.max(...evidence);
+    return strongest > 0 ? { changesAt: pauses[evidence.indexOf(strongest)]! } : null;
+  }
+
+  async transcribe(): Promise<Transcript> {
+    const { tree, vocabulary, job, root } = this;
+    await tree.evaluate([root]);
+    const odds: LanguageOdds = (lang) =>
+      this.oddsAt(root)(lang) + (lang === job.previousLang ? STAYING_BONUS : 0);
+    const searches = likelyLanguages(job.langs, odds)
+      .slice(0, job.isPartial ? 1 : undefined)
+      .map((lang): Search => ({
+        ...this.search(lang, 'transcribe'),
+        width: job.isPartial ? 1 : S.width,
+        hints: matcherFor(job.hints, lang),
+        draft: job.draft?.lang === lang ? job.draft.tokens : undefined,
+      }));
+    const readings = await findReadings(tree, vocabulary, searches);
+    const merits = readings.map(({ logProb }, at) => logProb + odds(searches[at]!.script));
+    const best = merits.indexOf(Math.max(...merits));
+    return this.transcriptOf(readings[best]!, searches[best]!);
+  }
+
+  async translate(lang: Lang): Promise<string> {
+    const search = { ...this.search(lang, 'translate'), width: T.trWidth };
+    const [reading] = await findReadings(this.tree, this.vocabulary, [search]);
+    return this.vocabulary.textOf(tokensOf(reading!, search));
+  }
+
+  private oddsAt(start: TokenNode): LanguageOdds {
+    return (lang) => start.logProbs![this.vocabulary.instruction(lang)]!;
+  }
+
+  private search(lang: Lang, task: 'transcribe' | 'translate'): Omit<Search, 'width'> {
+    const { vocabulary, job } = this;
+    const prompt = [vocabulary.instruction(lang), vocabulary.instruction(task)];
+    return {
+      start: this.root.follow(...prompt, vocabulary.firstTimestamp),
+      script: task === 'translate' ? 'en' : lang,
+      lastFrame: job.speechLength / SAMPLES_PER_FRAME,
+      maxTokens: SPARE_TOKENS + (TOKENS_PER_SECOND * job.speechLength) / SAMPLE_RATE_HZ,
+    };
+  }
+
+  private transcriptOf(reading: Reading, search: Search): Transcript {
+    const tokens = tokensOf(reading, search);
+    const text = this.vocabulary.textOf(tokens);
+    return {
+      lang: search.script,
+      tokens,
+      text: search.script === 'zh' ? toSimplified(text) : text,
+      confidence: reading.logProb / tokens.length,
+      noSpeech: Math.exp(this.root.logProbs![this.vocabulary.noSpeech]!),
+    };
+  }
+}
