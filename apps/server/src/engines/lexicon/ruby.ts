@@ -37,20 +37,9 @@ function pinyin(word: Word, offsets: number[]): Ruby[] {
     .filter(({ reading }) => reading !== '?');
 }
 
-function joinRuns(rubies: Ruby[]): Ruby[] {
-  const runs: Ruby[] = [];
-  for (const ruby of rubies) {
-    const last = runs.at(-1);
-    if (last?.end !== ruby.start) runs.push(ruby);
-    else Object.assign(last, { end: ruby.end, reading: last.reading + ruby.reading });
-  }
-  return runs;
-}
-
-/** Hiragana over each run of kanji, or pinyin over each hanzi. */
+/** Hiragana over each word's runs of kanji, or pinyin over each hanzi. */
 export function rubyOf(words: Word[], line: string, lang: Lang): Ruby[] {
-  const rubies = words
+  return words
     .filter((word) => word.reading && hasKanji(word.text))
     .flatMap((word) => (lang === 'ja' ? furigana : pinyin)(word, offsetsOf(word, line)));
-  return lang === 'ja' ? joinRuns(rubies) : rubies;
 }

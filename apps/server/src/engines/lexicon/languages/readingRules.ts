@@ -1,24 +1,25 @@
-import { joined, type Piece } from './word';
+import { readTable } from '../tsv';
 
-const CONTEXT_WORDS = 3;
+const CONTEXT_LENGTH = 4;
 
-/** A word's reading where the text before it ends so, and the text after it starts so. */
-export interface ReadingRule {
-  reading: string;
-  before?: RegExp;
-  after?: RegExp;
-}
+export type ReadingRules = (text: string, start: number, word: string) => string | undefined;
 
-export function readingInContext(
-  rules: Record<string, ReadingRule[]>,
-  pieces: Piece[],
-  at: number,
-): string | undefined {
-  const { text } = pieces[at]!;
-  if (!Object.hasOwn(rules, text)) return undefined;
-  const before = joined(pieces.slice(Math.max(0, at - CONTEXT_WORDS), at));
-  const after = joined(pieces.slice(at + 1, at + 1 + CONTEXT_WORDS));
-  return rules[text]!.find(
-    (rule) => (rule.before?.test(before) ?? true) && (rule.after?.test(after) ?? true),
-  )?.reading;
+/**
+ * Reads a table of words with several readings. The first row wins whose patterns fit the end of
+ * the text before the word and the start of the text after it.
+ */
+export function loadReadingRules(table: URL): ReadingRules {
+  const rules = new Map<string, { reading: string; before: RegExp; after: RegExp }[]>();
+  for (const row of readTable<'word' | 'reading' | 'before' | 'after'>(table)) {
+    const before = new RegExp(`(?:${row.before})$`, 'u');
+    const after = new RegExp(`^(?:${row.after})`, 'u');
+    rules.set(row.word, [...(rules.get(row.word) ?? []), { reading: row.reading, before, after }]);
+  }
+  return (text, start, word) => {
+    const end = start + word.length;
+    const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+    const after = text.slice(end, end + CONTEXT_LENGTH);
+    return rules.get(word)?.find((rule) => rule.before.test(before) && rule.after.test(after))
+      ?.reading;
+  };
 }

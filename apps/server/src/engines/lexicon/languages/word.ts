@@ -26,3 +26,16 @@ export function preferring<Item>(items: Item[], test: (item: Item) => boolean): 
   const passing = items.filter(test);
   return passing.length > 0 ? passing : items;
 }
+
+/** Maps pieces, telling each where it starts in their joined text. */
+export function mapInText(
+  pieces: Piece[],
+  change: (piece: Piece, text: string, start: number) => Piece,
+): Piece[] {
+  const text = joined(pieces);
+  let end = 0;
+  return pieces.map((piece) => {
+    end += piece.text.length;
+    return change(piece, text, end - piece.text.length);
+  });
+}

@@ -4,7 +4,7 @@ import { pinyin } from 'pinyin-pro';
 
 import type { Dictionary } from '../../dictionary/Dictionary';
 import type { Entry } from '../../dictionary/entry';
-import { hasLetterOrDigit, type Piece } from '../word';
+import { hasLetterOrDigit, mapInText, type Piece } from '../word';
 import { chooseReading } from './readings';
 import { segment } from './segment';
 
@@ -71,12 +71,11 @@ export function splitChinese(text: string, dictionary: Dictionary): Piece[] {
   const pieces = [...text.matchAll(STRETCH)].flatMap(([stretch, hanzi]) =>
     hanzi ? splitHanzi(hanzi, dictionary) : [otherPiece(stretch)],
   );
-  return pieces.map((piece, at) => {
-    if (piece.detail !== 'hanzi') return piece;
+  let previous: Piece | undefined;
+  return mapInText(pieces, (piece, whole, start) => {
+    if (piece.detail !== 'hanzi') return (previous = piece);
     const entries = dictionary.find('zh', piece.text);
-    // pinyin-pro gives back a character that it cannot read.
-    const reading = chooseReading(pieces, at, entries).replace(/\p{sc=Han}/gu, '?');
-    const read = { ...piece, reading };
-    return { ...read, pos: classify(read, entries, pieces[at - 1]) };
+    const read = { ...piece, reading: chooseReading(piece, whole, start, entries) };
+    return (previous = { ...read, pos: classify(read, entries, previous) });
   });
 }

@@ -1,10 +1,10 @@
 import type { Dictionary } from '../../dictionary/Dictionary';
 import { type Entry, isCommon } from '../../dictionary/entry';
-import { joined, type Piece } from '../word';
+import { loadReadingRules } from '../readingRules';
+import { joined, mapInText, type Piece } from '../word';
 import { countedReading, inKanji, numberReading } from './counters';
 import { hasKanji, toHiragana } from './kana';
 import { loadMorphemeSplitter } from './morphemes';
-import { correctReading } from './readings';
 
 const MAX_COMPOUND_PIECES = 3;
 const MAX_SPOKEN_DIGITS = 11;
@@ -16,6 +16,16 @@ export function baseReading({ text, base, reading }: Piece): string {
   while (shared < text.length && text[shared] === base[shared]) shared += 1;
   if (base.endsWith('来る')) return `${reading.replace(/[きくこ][^きくこ]*$/, '')}くる`;
   return reading.slice(0, reading.length - (text.length - shared)) + toHiragana(base.slice(shared));
+}
+
+/** IPADIC's reading, unless it has none, or picks a rare one for a compound with a common one. */
+function commonReading({ text, reading, pos }: Piece, dictionary: Dictionary): string {
+  if (reading && (pos !== 'noun' || text.length < 2)) return reading;
+  const entries = dictionary.find('ja', text);
+  const common = entries.filter((entry) => isCommon(entry) && entry.headword === text);
+  if (!reading) return entries[0]?.reading ?? '';
+  const isKnown = entries.some((entry) => isCommon(entry) && entry.reading === reading);
+  return isKnown || !common[0] ? reading : common[0].reading;
 }
 
 function isCounter(piece: Piece | undefined): piece is Piece {
@@ -38,7 +48,9 @@ function joinNumber(pieces: Piece[], at: number, dictionary: Dictionary): Piece[
   const run = pieces.slice(at, isCounter(counter) ? end + 1 : end);
   const text = joined(run);
   const unit = isCounter(counter) ? (counter.text === '月' ? 'がつ' : counter.reading) : '';
-  const byRule = countedReading(number.replace('さんせん', 'さんぜん'), unit);
+  const head = number.replace('さんせん', 'さんぜん');
+  // A foreign unit changes no sound: いちヘクタール.
+  const byRule = /[ァ-ヴ]/.test(text) ? head + unit : countedReading(head, unit);
   const listed = dictionary.find('ja', inKanji(text));
   // Only these counters take the native numbers: ふたり, みっか, ひとつ, はたち.
   const isNative = /^(?:[一二]人|.*[つ日]間?|二十[歳才])$/.test(inKanji(text));
@@ -94,11 +106,15 @@ function withLemma(piece: Piece, dictionary: Dictionary): Piece {
 
 export function loadJapaneseSplitter(dictionary: Dictionary): (text: string) => Piece[] {
   const splitMorphemes = loadMorphemeSplitter();
+  const readingByRule = loadReadingRules(new URL('./readings.tsv', import.meta.url));
+  const reread = (piece: Piece, text: string, start: number): Piece => {
+    if (!hasKanji(piece.text)) return piece;
+    const reading = readingByRule(text, start, piece.text) ?? commonReading(piece, dictionary);
+    return { ...piece, reading };
+  };
   return (text) =>
     text.split(' ').flatMap((stretch) => {
-      const morphemes = splitMorphemes(stretch).map((_, at, all) =>
-        correctReading(all, at, dictionary),
-      );
+      const morphemes = mapInText(splitMorphemes(stretch), reread);
       const counted = joinAll(morphemes, (at) =>
         morphemes[at]!.pos === 'number' ? joinNumber(morphemes, at, dictionary) : [morphemes[at]!],
       );
