@@ -1,6 +1,6 @@
 import type { Analysis, Range, Word } from './analysis';
 import { crossesPause, standsInLine } from './boundaries';
-import type { Inflection, LanguageRules } from './languages/languageRules';
+import type { Inflection, LanguageRules, Respelling } from './languages/languageRules';
 import { splitsContraction } from './latinWords';
 import { append, SubstringIndex } from './SubstringIndex';
 
@@ -15,6 +15,11 @@ function pairs(first: string[], second: string[]): string[] {
   const keys: string[] = [];
   for (const a of first) for (const b of second) keys.push(`${a} ${b}`);
   return keys;
+}
+
+/** Such a hit has been judged already, by stricter rules. */
+function isAsWritten({ words }: Analysis, heard: Word[]): boolean {
+  return words.length === heard.length && words.every(({ text }, at) => text === heard[at]!.text);
 }
 
 /** The phrases of one language, found as written, in another spelling, and in another form. */
@@ -44,8 +49,11 @@ export class LanguageIndex {
     this.written.search(line.text, (entry, range) => {
       if (standsInLine(entry.phrase, line, range, this.rules)) report(entry, range);
     });
+    if (respelling) this.searchRespelled(line, respelling, report);
     if (inflection) this.searchForms(line, inflection, report);
-    if (!respelling) return;
+  }
+
+  private searchRespelled(line: Analysis, respelling: Respelling, report: Report): void {
     const { text, place } = respelling.of(line);
     this.respelled.search(text, (entry, found) => {
       const range = place(found);
@@ -60,7 +68,8 @@ export class LanguageIndex {
       for (const key of [...own, ...pairs(own, keys[index + 1] ?? [])]) {
         for (const { entry, core } of this.inflected.get(key) ?? []) {
           const heard = line.words.slice(index, index + core.length);
-          if (heard.length < core.length || !inflection.isForm(core, heard, entry.phrase)) continue;
+          if (heard.length < core.length || isAsWritten(entry.phrase, heard)) continue;
+          if (!inflection.isForm(core, heard, line)) continue;
           const last = line.words[inflection.lastOfEnding(line, index + core.length - 1)]!;
           const range = { from: heard[0]!.from, to: last.to };
           if (crossesPause(entry.phrase, line, heard) || splitsContraction(line, range)) continue;

@@ -3,7 +3,9 @@ import type { LanguageRules } from './languages/languageRules';
 import { isSpeltAlike, splitsContraction } from './latinWords';
 
 const SENTENCE_END = /[!?。｡！？\n]|(?:^|[^.．])[.．](?![.．])/;
-const PAUSE = /[,;:、，；：､—()（）]/;
+const PAUSE = /[,;:、，；：､—]/;
+const ASIDES = new Set(['interjection', 'adverb', 'conjunction']);
+const REFUSAL = /^(?:no|不)$/;
 const ABBREVIATION = /^(?:[a-z]|mrs?|ms|dr|st|vs|prof)$/;
 
 function endsSentence(text: Analysis, position: number): boolean {
@@ -26,11 +28,37 @@ export function crossesPause(phrase: Analysis, line: Analysis, heard: Word[]): b
   return hasPause(line, heard) && !hasPause(phrase, phrase.words);
 }
 
-function crossesSentenceEnd(phrase: Analysis, line: Analysis, { from, to }: Range): boolean {
+/** "Oh, well" is one phrase; "back to work, out of time" does not hold "work out". */
+function isOtherClause(line: Analysis, position: number): boolean {
+  const [before, after] = [wordAt(line, position - 1), wordAt(line, position)];
+  if (!before || !after || REFUSAL.test(before.text)) return true;
+  const isAside = ASIDES.has(before.pos) || after.pos === 'interjection' || after.text === 'please';
+  return !isAside && before.text !== after.text;
+}
+
+function crossesBreak(
+  phrase: Analysis,
+  line: Analysis,
+  range: Range,
+  rules: LanguageRules,
+): boolean {
+  const { from, to } = range;
   for (let at = from + 1; at < to; at++) {
-    if (line.starts[at] === line.ends[at - 1] || !endsSentence(line, at)) continue;
+    if (line.starts[at]! <= line.ends[at - 1]!) continue;
     const own = gapBefore(phrase, at - from);
-    if (!SENTENCE_END.test(own) && !PAUSE.test(own)) return true;
+    if (SENTENCE_END.test(own) || PAUSE.test(own)) continue;
+    if (endsSentence(line, at)) return true;
+    const isFragment =
+      phrase.words.length <= 2 && Math.min(at - from, to - at) <= rules.longestFragment;
+    const isBetweenWords = wordAt(line, at) !== wordAt(line, at - 1);
+    if (
+      isFragment &&
+      isBetweenWords &&
+      PAUSE.test(gapBefore(line, at)) &&
+      isOtherClause(line, at)
+    ) {
+      return true;
+    }
   }
   return false;
 }
@@ -57,7 +85,7 @@ export function standsInLine(
   return (
     !cutsWord(line, range, rules) &&
     !splitsContraction(line, range) &&
-    !crossesSentenceEnd(phrase, line, range) &&
+    !crossesBreak(phrase, line, range, rules) &&
     isSpeltAlike(phrase, line, range) &&
     !rules.isOtherWord(phrase, line, range)
   );

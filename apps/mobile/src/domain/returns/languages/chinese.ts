@@ -1,25 +1,44 @@
-import { type Analysis, type Range, wordsIn } from '../analysis';
+import { type Analysis, type Range, type Word, wordAt } from '../analysis';
 import { standsInLine } from '../boundaries';
-import { isAllHan, isPartOfCompound } from './han';
-import type { LanguageRules, Respelling } from './languageRules';
+import { isOtherHanWord, isPartOfCompound } from './han';
+import type { LanguageRules, RespelledText } from './languageRules';
+
+/** The dictionary has these as one word, but 有 and 是 go with what follows them. */
+const ADVERB_AND_VERB = /^[还還只就也都真总總][有是]$/;
 
 /** A word's lemma is its simplified spelling, character for character. */
-function simplified({ text, words }: Analysis): Respelling {
+function simplified({ text, words }: Analysis): RespelledText {
   let result = text;
   for (const { from, to, text: written, lemma } of words) {
     if (lemma === written || lemma.length !== written.length) continue;
     result = result.slice(0, from) + lemma + result.slice(to);
   }
-  return { text: result, place: (range) => range };
+  // 著 is also a simplified character, so a lemma may keep it where it stands for 着.
+  return { text: result.replace(/著/g, '着'), place: (range) => range };
+}
+
+function standsInside(word: Word, part: Range): boolean {
+  if (part.from === word.from && word.text.slice(part.to - word.from) === '儿') return true;
+  return (part.to === word.to && ADVERB_AND_VERB.test(word.text)) || isPartOfCompound(word, part);
+}
+
+/** 还 is hái or huán. The neutral tone and the changing tones of 一 and 不 make no other word. */
+function isReadOtherwise({ text, reading }: Word, heard: Word): boolean {
+  if (text.length > 1 || heard.text.length > 1 || '一不'.includes(text)) return false;
+  const isToned = (syllable: string): boolean => /[^a-z]/.test(syllable);
+  return isToned(reading) && isToned(heard.reading) && reading !== heard.reading;
 }
 
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
-  return false;
+  const [word, heard] = [phrase.words[0], wordAt(line, range.from)];
+  if (word && heard && phrase.text.length === 1 && isReadOtherwise(word, heard)) return true;
+  return isOtherHanWord(phrase, line, range);
 }
 
 export const chinese: LanguageRules = {
-  standsInside: isPartOfCompound,
+  standsInside,
   isOtherWord,
+  longestFragment: 1,
   respelling: {
     of: simplified,
     isSamePhrase: (phrase, line, range) => standsInLine(phrase, line, range, chinese),

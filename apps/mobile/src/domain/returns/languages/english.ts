@@ -1,33 +1,50 @@
-import { type Analysis, type Range, type Word, wordsIn } from '../analysis';
+import { type Analysis, type Range, type Word, wordAt, wordsIn } from '../analysis';
 import type { Inflection, LanguageRules } from './languageRules';
 
 const REGULAR_ENDING = /(?:ing|ed|es|s)$/;
+const VOWEL = /[aeiouy]/;
+const OBJECTS = new Set(['me', 'him', 'her', 'us', 'them']);
 
 /** Crude on purpose: it only has to be equal for two regular forms of one word. */
 function stemOf(text: string): string {
-  const stem = text.length > 3 ? text.replace(REGULAR_ENDING, '') : text;
+  const cut = text.replace(REGULAR_ENDING, '');
+  const stem = cut.length > 1 && VOWEL.test(cut) ? cut : text;
   return stem.replace(/(?:e|([^aeiou])\1)$/, '$1').replace(/y$/, 'i');
 }
 
 /** For a tagger's slip, as when it takes "wrapping" for a noun and leaves it as its own lemma. */
 function isRegularForm(word: Word, base: Word): boolean {
   return (
+    (base.pos === 'verb' || base.pos === 'noun') &&
     word.text.length > base.lemma.length &&
     REGULAR_ENDING.test(word.text) &&
     stemOf(word.text) === stemOf(base.lemma)
   );
 }
 
+function isTense({ pos, text, lemma }: Word): boolean {
+  return pos === 'verb' && text !== lemma && !text.endsWith('s');
+}
+
+/** With no other word to go by, "called" must not be taken for "a call", nor "meet" for "a meeting". */
+function isFormOfLoneWord(word: Word, heard: Word, next: Word | undefined): boolean {
+  if (isAcronymOfOther(word, heard)) return false;
+  if (word.lemma === heard.lemma) return !(isTense(word) && heard.pos === 'noun');
+  const takesObject = next?.pos === 'determiner' || OBJECTS.has(next?.text ?? '');
+  return takesObject && word.pos === 'verb' && isRegularForm(heard, word);
+}
+
 const inflection: Inflection = {
   core: (words) => words,
   keys: ({ text, lemma }) => (text === lemma ? [stemOf(text)] : [stemOf(lemma), stemOf(text)]),
-  isForm: (core, heard) =>
-    core.every((word, index) => {
+  isForm(core, heard, line) {
+    if (core.length === 1) return isFormOfLoneWord(core[0]!, heard[0]!, wordAt(line, heard[0]!.to));
+    return core.every((word, index) => {
       const other = heard[index]!;
-      if (word.lemma === other.lemma) return !isAcronymOfOther(word, other);
-      if (core.length === 1) return false;
-      return word.text === other.text || isRegularForm(word, other) || isRegularForm(other, word);
-    }),
+      if (word.lemma === other.lemma || word.text === other.text) return true;
+      return isRegularForm(word, other) || isRegularForm(other, word);
+    });
+  },
   lastOfEnding: (_line, index) => index,
 };
 
@@ -45,4 +62,9 @@ function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
   return phrase.words.length === 1 && !!heard && isAcronymOfOther(word!, heard);
 }
 
-export const english: LanguageRules = { standsInside: () => false, isOtherWord, inflection };
+export const english: LanguageRules = {
+  standsInside: () => false,
+  isOtherWord,
+  longestFragment: Infinity,
+  inflection,
+};

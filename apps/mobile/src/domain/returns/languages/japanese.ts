@@ -1,9 +1,11 @@
-import { type Analysis, gapBefore, type Range, type Word, wordsIn } from '../analysis';
+import { type Analysis, gapBefore, type Range, type Word, wordAt, wordsIn } from '../analysis';
 import { crossesPause } from '../boundaries';
-import { hanOf, isAllHan, isPartOfCompound } from './han';
+import { hanOf, isAllHan, isOtherHanWord, isPartOfCompound } from './han';
 import { conjugation } from './japaneseConjugation';
-import type { LanguageRules, Respelling } from './languageRules';
+import type { LanguageRules, RespelledText } from './languageRules';
 
+const DRAWL = /^[ーぁぃぅぇぉっ]+$/;
+const KATAKANA = /[ァ-ヺｦ-ﾝ]/;
 const HONORIFIC = /^[おご御]$/;
 /** Kana this long spell one thing only, however they are split into words. */
 const UNMISTAKABLE_KANA = 5;
@@ -17,21 +19,56 @@ function standsInside(word: Word, part: Range): boolean {
   const before = word.text.slice(0, part.from - word.from);
   const after = word.text.slice(part.to - word.from);
   if (HONORIFIC.test(before) && !after) return hanOf(word.text.slice(1)).length > 0;
+  if (!before && DRAWL.test(after)) return !KATAKANA.test(word.written);
   // Kana that follow are the word's own ending: 大人 is not in 大人しい.
   return isPartOfCompound(word, part) && isAllHan(before.slice(-1) + after.slice(0, 1));
 }
 
-function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
-  const heard = wordsIn(line, range);
-  const [word] = phrase.words;
-  if (!word || !heard[0] || phrase.text.length >= UNMISTAKABLE_KANA) return false;
-  if (hanOf(phrase.text).length > 0) return false;
-  if (!phrase.hasTokens) return phrase.text !== phrase.original && heard.some(isGrammar);
-  if (phrase.words.length > 1) return false;
-  return isGrammar(word) !== heard.some(isGrammar);
+function isVerbOrGrammar(word: Word): boolean {
+  return word.pos === 'verb' || isGrammar(word);
 }
 
-function inKana({ words }: Analysis): Respelling {
+/** Folding kana makes タイ the ending of 帰りたい, and イカ the start of いかない. */
+function isOtherKanaWord(phrase: Analysis, line: Analysis, range: Range): boolean {
+  const heard = wordsIn(line, range);
+  const [word, first] = [phrase.words[0], heard[0]];
+  if (!word || !first) return false;
+  if (KATAKANA.test(word.written) !== KATAKANA.test(first.written)) {
+    return isVerbOrGrammar(word) ? !heard.some(isVerbOrGrammar) : isVerbOrGrammar(first);
+  }
+  if (!phrase.hasTokens || phrase.words.length > 1) return false;
+  // でも opens a sentence, and is something else in 誰でも.
+  if (word.pos === 'conjunction')
+    return isGrammar(first) && range.from > 0 && !gapBefore(line, range.from);
+  if (word.pos === 'noun')
+    return isVerbOrGrammar(first) && (heard.length > 1 || word.lemma !== first.lemma);
+  return (
+    heard.length === 1 &&
+    first.pos === 'noun' &&
+    word.lemma !== first.lemma &&
+    isVerbOrGrammar(word)
+  );
+}
+
+function unvoiced(kana: string): string {
+  return kana.normalize('NFD').replace(/[\u3099\u309A]/g, '');
+}
+
+/** 日中 (にっちゅう) is not in 一日中. A compound may voice a part's first sound, and clip its last. */
+function isReadOtherwise(phrase: Analysis, line: Analysis, range: Range): boolean {
+  const [word, compound] = [phrase.words[0], wordAt(line, range.from)];
+  if (!word?.reading || !compound?.reading || compound.text.length <= phrase.text.length)
+    return false;
+  return !unvoiced(compound.reading).includes(unvoiced(word.reading).replace(/[きくちつ]$/, ''));
+}
+
+function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
+  if (phrase.text.length >= UNMISTAKABLE_KANA || !line.hasTokens) return false;
+  if (hanOf(phrase.text).length === 0) return isOtherKanaWord(phrase, line, range);
+  return isOtherHanWord(phrase, line, range) || isReadOtherwise(phrase, line, range);
+}
+
+function inKana({ words }: Analysis): RespelledText {
   const [starting, ending] = [new Map<number, Word>(), new Map<number, Word>()];
   let text = '';
   for (const word of words) {
@@ -66,11 +103,15 @@ function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
   if (text === phrase.text || !agreeInKanji(text, phrase.text)) return false;
   const heard = wordsIn(line, range);
   if (crossesPause(phrase, line, heard)) return false;
+  const [last, lastHeard] = [phrase.words.at(-1)!, heard.at(-1)!];
+  if (isGrammar(last) !== isGrammar(lastHeard) && heard.length === phrase.words.length)
+    return false;
   if (hanOf(text).length > 0 && hanOf(phrase.text).length > 0) return true;
   const kanaLength = Math.max(text.length, phrase.text.length);
-  if (heard.length !== phrase.words.length) return kanaLength >= UNMISTAKABLE_KANA;
+  if (kanaLength >= UNMISTAKABLE_KANA) return true;
   return (
     kanaLength >= SHORTEST_RESPELLED &&
+    heard.length === phrase.words.length &&
     phrase.words.every(
       ({ pos, lemma }, index) =>
         pos === heard[index]!.pos && agreeInKanji(lemma, heard[index]!.lemma),
@@ -81,6 +122,7 @@ function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
 export const japanese: LanguageRules = {
   standsInside,
   isOtherWord,
+  longestFragment: 1,
   respelling: { of: inKana, isSamePhrase },
   inflection: conjugation,
 };

@@ -1,10 +1,17 @@
-import { type Analysis, gapBefore, type Word } from '../analysis';
+import { type Analysis, gapBefore, type Word, wordAt } from '../analysis';
 import type { Inflection } from './languageRules';
 
 /** Politeness, tense, negation and the like: any of these may take another's place. */
-const PLAIN_ENDINGS = new Set('ます た ない ん ぬ う よう です たい いる てる でる'.split(' '));
+const PLAIN_ENDINGS = new Set('ます た ない ん ぬ う よう たい いる てる でる'.split(' '));
 /** These add a meaning of their own, which a card that has them must be heard with. */
-const MEANINGFUL_ENDINGS = new Set('れる られる せる させる ちゃう じゃう しまう'.split(' '));
+const MEANINGFUL_ENDINGS = new Set(
+  'れる られる せる させる ちゃう じゃう しまう すぎる にくい やすい ながら'.split(' '),
+);
+const GUESSES = new Set(['でしょ', 'だろ']);
+const NOUN_PARTS = new Set(['noun', 'name', 'number', 'prefix', 'suffix']);
+const CASE_PARTICLE = /^[がのをにはも]$/;
+const TRAILING_KANA = /[ぁ-ゖ]+$/;
+const SHORTEST_IN_KANA = 3;
 const LINKS = new Set(['て', 'で', 'ば', 'たり', 'だり']);
 /** バー is not バ, but サーバー is サーバ. */
 const SHORTEST_WITH_OPTIONAL_BAR = 4;
@@ -15,11 +22,12 @@ function conjugates({ pos }: Word): boolean {
 
 function isPlainEnding(word: Word, before: Word): boolean {
   if (word.pos === 'particle') return LINKS.has(word.text) && conjugates(before);
-  if (word.pos !== 'auxiliary' || word.text === 'でしょ') return false;
-  const isPast = word.lemma === 'だ' && before.pos === 'verb' && word.text !== 'だろ';
-  return (
-    (isPast || PLAIN_ENDINGS.has(word.lemma)) && (conjugates(before) || LINKS.has(before.text))
-  );
+  if (word.pos !== 'auxiliary' || GUESSES.has(word.text)) return false;
+  if (word.lemma === 'です') return conjugates(before) && before.pos !== 'verb';
+  // After a verb this is the past, as in 読んだ.
+  if (word.lemma === 'だ')
+    return before.pos === 'adjective' || (before.pos === 'verb' && word.text !== 'な');
+  return PLAIN_ENDINGS.has(word.lemma) && (conjugates(before) || LINKS.has(before.text));
 }
 
 function keyOf({ lemma, pos }: Word): string {
@@ -28,21 +36,54 @@ function keyOf({ lemma, pos }: Word): string {
   return hasOptionalBar ? lemma.slice(0, -1) : lemma;
 }
 
+/** The dictionary form in kana, where it is long enough to name one word: できる for 出来ます. */
+function kanaOf({ text, lemma, reading, pos }: Word): string | null {
+  const stem = text.replace(TRAILING_KANA, '');
+  if (!stem || (pos !== 'verb' && pos !== 'auxiliary') || !lemma.startsWith(stem)) return null;
+  const kana =
+    reading.slice(0, reading.length - text.length + stem.length) + lemma.slice(stem.length);
+  return kana.length >= SHORTEST_IN_KANA ? kana : null;
+}
+
+function keys(word: Word): string[] {
+  const [key, kana] = [keyOf(word), kanaOf(word)];
+  const all = key === word.text ? [key] : [key, word.text];
+  return kana ? [...all, kana] : all;
+}
+
+function isSameWord(a: Word, b: Word): boolean {
+  return keyOf(a) === keyOf(b) || kanaOf(a) === b.lemma || kanaOf(b) === a.lemma;
+}
+
 function core(words: Word[]): Word[] {
   let length = words.length;
   while (length > 1 && isPlainEnding(words[length - 1]!, words[length - 2]!)) length--;
   return words.slice(0, length);
 }
 
-function isForm(words: Word[], heard: Word[]): boolean {
+/** 初売り and 五時半起き are nouns, though they end in a verb's stem. */
+function endsCompoundNoun(stem: Word, line: Analysis): boolean {
+  const [before, after] = [wordAt(line, stem.from - 1), wordAt(line, stem.to)];
+  if (stem.pos !== 'verb' || stem.lemma === 'する' || !before || !after) return false;
+  if (
+    !NOUN_PARTS.has(before.pos) ||
+    gapBefore(line, stem.from) ||
+    /[うくぐすつぬぶむる]$/.test(stem.text)
+  )
+    return false;
+  return !isPlainEnding(after, stem) && (after.lemma === 'です' || CASE_PARTICLE.test(after.text));
+}
+
+function isForm(words: Word[], heard: Word[], line: Analysis): boolean {
+  if (words.length === 1 && endsCompoundNoun(heard[0]!, line)) return false;
   return words.every((word, index) => {
     const other = heard[index]!;
     const isLast = index === words.length - 1;
     if (!isLast && word.text === other.text) return true;
-    if (keyOf(word) !== keyOf(other)) return false;
-    if (!conjugates(word) && !conjugates(other))
-      return word.text !== other.text || words.length > 1;
-    return isLast ? word.pos === other.pos : word.reading === other.reading;
+    if (!isSameWord(word, other)) return false;
+    if (!conjugates(word) && !conjugates(other)) return true;
+    if (word.text !== other.text && word.reading === other.reading) return true;
+    return isLast && word.pos === other.pos;
   });
 }
 
@@ -50,7 +91,8 @@ function lastOfEnding(line: Analysis, index: number): number {
   let last = index;
   for (let next = line.words[last + 1]; next; next = line.words[++last + 1]) {
     const before = line.words[last]!;
-    const isMeaningful = next.pos === 'auxiliary' && MEANINGFUL_ENDINGS.has(next.lemma);
+    const isMeaningful =
+      MEANINGFUL_ENDINGS.has(next.lemma) && (conjugates(before) || LINKS.has(before.text));
     if (gapBefore(line, next.from).trim() || !(isMeaningful || isPlainEnding(next, before))) break;
   }
   return last;
@@ -58,7 +100,7 @@ function lastOfEnding(line: Analysis, index: number): number {
 
 export const conjugation: Inflection = {
   core,
-  keys: (word) => (keyOf(word) === word.text ? [word.text] : [keyOf(word), word.text]),
+  keys,
   isForm,
   lastOfEnding,
 };

@@ -1,10 +1,15 @@
 import type { Analysis, Range, Word } from '../analysis';
 
-/** Another way of writing a text, in which two spellings of one phrase come out alike. */
-export interface Respelling {
+export interface RespelledText {
   text: string;
   /** Where a range of this text lies in the line; null if it has no place there. */
   place(range: Range): Range | null;
+}
+
+/** Another way of writing a text, in which two spellings of one phrase come out alike. */
+export interface Respelling {
+  of(text: Analysis): RespelledText;
+  isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean;
 }
 
 /** How a language's phrases change with tense and number. */
@@ -14,7 +19,7 @@ export interface Inflection {
   /** Any two forms of one word have a key in common. */
   keys(word: Word): string[];
   /** Whether the words heard are the core in some form. Both lists are of one length. */
-  isForm(core: Word[], heard: Word[], phrase: Analysis): boolean;
+  isForm(core: Word[], heard: Word[], line: Analysis): boolean;
   /** The last word of the ending that follows the word at `index`; `index` itself if none does. */
   lastOfEnding(line: Analysis, index: number): number;
 }
@@ -24,9 +29,8 @@ export interface LanguageRules {
   standsInside(word: Word, part: Range): boolean;
   /** Whether the same letters are plainly something else here. */
   isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean;
-  respelling?: {
-    of(text: Analysis): Respelling;
-    isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean;
-  };
+  /** Up to this many letters on one side of a comma belong to another clause. */
+  longestFragment: number;
+  respelling?: Respelling;
   inflection?: Inflection;
 }

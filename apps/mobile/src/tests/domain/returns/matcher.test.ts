@@ -1,0 +1,190 @@
+import type { Lang, PartOfSpeech } from '@lts/protocol';
+import fc from 'fast-check';
+
+import { selectableWords } from '@/domain/cards/words';
+import { drawnSpans } from '@/domain/returns/drawnSpans';
+import { Matcher } from '@/domain/returns/Matcher';
+import type { TokenisedText } from '@/domain/returns/wording';
+import { normalise } from '@/domain/text/normalise';
+
+const POS: Record<string, PartOfSpeech> = {
+  v: 'verb',
+  x: 'auxiliary',
+  p: 'particle',
+  a: 'adjective',
+  i: 'interjection',
+  N: 'name',
+};
+
+/** Tokens are split by a space or a bar, each as `text:lemma:pos:reading`; a noun by default. */
+function tokenised(lang: Lang, notation: string): TokenisedText {
+  const result: TokenisedText = { lang, text: '', tokens: [] };
+  for (const part of notation.split(/( )|\|/).filter(Boolean)) {
+    const [text = '', lemma, pos = '', reading = ''] = part.split(':');
+    const start = result.text.length;
+    result.text += text;
+    if (text === ' ') continue;
+    result.tokens.push({
+      start,
+      end: result.text.length,
+      lemma: lemma || text.toLowerCase(),
+      pos: POS[pos] ?? (normalise(text) ? 'noun' : 'punctuation'),
+      reading,
+    });
+  }
+  return result;
+}
+
+function goldIn(line: TokenisedText, ...phrases: TokenisedText[]) {
+  const matcher = new Matcher();
+  phrases.forEach((phrase, index) => matcher.put({ cardId: String(index), ...phrase }));
+  return matcher.find(line);
+}
+
+function textsOf(line: TokenisedText, spans: { start: number; end: number }[]) {
+  return spans.map(({ start, end }) => line.text.slice(start, end));
+}
+
+const ROWS: Record<Lang, [phrase: string, line: string, gold: string | null][]> = {
+  en: [
+    ['heads up', 'the heads|-|up|!', 'heads-up'],
+    ['email', 'an e|-|mail', 'e-mail'],
+    ['setup', 'we set up', 'set up'],
+    ['client', "the client|'s budget", 'client'],
+    ['oh well', 'Oh::i|, well', 'Oh, well'],
+    ['Mr Smith', 'ask Mr|. Smith', 'Mr. Smith'],
+    ['rain', 'train|. Rain', 'Rain'],
+    ['bring up', 'she brought:bring:v up', 'brought up'],
+    ['wrap up', 'we are wrapping up', 'wrapping up'],
+    ['ask::v', 'worth asking them', 'asking'],
+    ['art', 'we start', null],
+    ['well', "we|'ll see", null],
+    ['is', "it is|n't", null],
+    ['maybe', 'it may be', null],
+    ['35', 'up 3.5', null],
+    ['IT', 'like it', null],
+    ['work out', 'to work|. Out of time', null],
+    ['work out', 'to work|, out of time', null],
+    ['work out', 'he worked:work:v|. Out', null],
+    ['meet::v', 'the meeting room', null],
+    ['called:call:v', 'a call', null],
+  ],
+  ja: [
+    ['カード', 'ｶｰﾄﾞ|で::p', 'ｶｰﾄﾞ'],
+    ['会議', '会議室', '会議'],
+    ['弁当', 'お弁当', '弁当'],
+    ['サーバー', 'サーバ|が::p', 'サーバ'],
+    ['間に合う::v', '間に合い:間に合う:v|まし:ます:x|た::x|ね::p', '間に合いました'],
+    ['忙しかっ:忙しい:a|た::x', '忙しい::a', '忙しい'],
+    ['お疲れ様:::おつかれさま', 'お::p:お|疲れ:::つかれ|さま', 'お疲れさま'],
+    ['出来る::v:できる', 'でき:できる:v:でき|ます::x', 'できます'],
+    ['パン', 'パンフレット', null],
+    ['タイ::N', '帰り:帰る:v|たい::x', null],
+    ['京都', '東京|都', null],
+    ['大人', '大人しい::a', null],
+    ['日中:::にっちゅう', '一日中:::いちにちじゅう', null],
+    ['行う::v', '行き:行く:v|ます::x', null],
+    ['機会:::きかい', '機械:::きかい', null],
+    ['市内:::しない', 'し:する:v|ない::x', null],
+    ['やっ:やる:v|て::p|みる::x', 'やっ:やる:v|た::x', null],
+    ['売る::v', '初|売り:売る:v|に::p', null],
+  ],
+  zh: [
+    ['问题', '没问题', '问题'],
+    ['没问题', '沒:没|問題:问题', '沒問題'],
+    ['玩', '玩儿', '玩'],
+    ['不好意思', '不 好 意思', '不 好 意思'],
+    ['天真', '今天|真的', null],
+    ['个人', '一|个|人', null],
+    ['好意', '不好意思', null],
+    ['会', '开会', null],
+    ['还:::huán', '还:::hái|没', null],
+    ['电影|我', '电影|，|我', null],
+  ],
+};
+
+describe.each(Object.keys(ROWS) as Lang[])('%s', (lang) => {
+  test.each(ROWS[lang])('%s in %s gives %s', (phrase, heard, gold) => {
+    const line = tokenised(lang, heard);
+    expect(textsOf(line, goldIn(line, tokenised(lang, phrase)))).toEqual(gold ? [gold] : []);
+  });
+});
+
+test('a card is heard in its own language only, and an empty one never', () => {
+  const line = tokenised('zh', '大丈夫|！');
+  expect(goldIn(line, tokenised('ja', '大丈夫'), tokenised('zh', '！'))).toEqual([]);
+});
+
+test('without tokens, the script still shows where words end', () => {
+  const bare = (lang: Lang, text: string) => ({ lang, text, tokens: [] });
+  const [ja, en] = [bare('ja', 'パンフレットの根回し'), bare('en', 'Start the art class.')];
+  expect(textsOf(ja, goldIn(ja, bare('ja', 'パン'), bare('ja', '根回し')))).toEqual(['根回し']);
+  expect(goldIn(en, bare('en', 'art'))).toEqual([{ cardId: '0', start: 10, end: 13 }]);
+});
+
+test('overlapping cards all count, and the longer is drawn', () => {
+  const line = tokenised('en', 'I look forward to it');
+  const spans = goldIn(line, tokenised('en', 'look'), tokenised('en', 'look forward to'));
+  expect(textsOf(line, spans)).toEqual(['look', 'look forward to']);
+  expect(textsOf(line, drawnSpans(spans))).toEqual(['look forward to']);
+});
+
+test('a reworded card is found by its new words alone', () => {
+  const matcher = new Matcher();
+  for (const text of ['deadlock', 'deadline'])
+    matcher.put({ cardId: 'a', ...tokenised('en', text) });
+  const line = tokenised('en', 'deadlock deadline');
+  expect(textsOf(line, matcher.find(line))).toEqual(['deadline']);
+});
+
+describe('in any line', () => {
+  const PIECES = `${Object.values(ROWS)
+    .flatMap((rows) => rows.map(([, line]) => line))
+    .join(' ')}
+    ｽｹｼﾞｭｰﾙ ㈱ 𠮷田 か\u3099 e\u0301 ＫＰＩ … 👩‍💻 👍🏽 🇯🇵 葛\u{E0100} ﬁne İ`
+    .split(/[\s|]+/)
+    .filter((piece) => !piece.includes("'"));
+  const lines = fc
+    .tuple(
+      fc.constantFrom<Lang>('ja', 'en', 'zh'),
+      fc.array(fc.tuple(fc.constantFrom(...PIECES), fc.constantFrom(' ', '|')), {
+        minLength: 1,
+        maxLength: 12,
+      }),
+    )
+    .map(([lang, parts]) => tokenised(lang, parts.flat().join('')));
+
+  test('a saved span comes back when the line is heard again', () => {
+    fc.assert(
+      fc.property(lines, fc.nat(), fc.nat(3), (line, at, more) => {
+        const words = selectableWords(line);
+        fc.pre(words.length > 0);
+        const chosen = words.slice(at % words.length).slice(0, more + 1);
+        const [start, end] = [chosen[0]!.start, chosen.at(-1)!.end];
+        const tokens = line.tokens
+          .filter((token) => token.start >= start && token.end <= end)
+          .map((token) => ({ ...token, start: token.start - start, end: token.end - start }));
+        const phrase = { lang: line.lang, text: line.text.slice(start, end), tokens };
+        expect(goldIn(line, phrase).some((gold) => gold.start < end && start < gold.end)).toBe(
+          true,
+        );
+      }),
+      { seed: 12, numRuns: 2000 },
+    );
+  });
+
+  test('gold never splits a character, whatever the card holds', () => {
+    const graphemes = new Intl.Segmenter('ja', { granularity: 'grapheme' });
+    fc.assert(
+      fc.property(lines, fc.nat(), fc.nat(5), fc.boolean(), (line, at, more, hasTokens) => {
+        const text = line.text.slice(at % line.text.length).slice(0, more + 1);
+        const edges = [...graphemes.segment(line.text)].map(({ index }) => index);
+        const heard = hasTokens ? line : { ...line, tokens: [] };
+        for (const { start, end } of goldIn(heard, { lang: line.lang, text, tokens: [] })) {
+          expect([...edges, line.text.length]).toEqual(expect.arrayContaining([start, end]));
+        }
+      }),
+      { seed: 12, numRuns: 2000 },
+    );
+  });
+});
