@@ -56,24 +56,27 @@ function withPhrase(card: Card, phrase: string): Card {
 export function editedCard(stored: Card, edits: Partial<CardEdits>, now: number): Card {
   const { phrase, reading, translation, note } = edits;
   const typedAt = { ...stored.typedAt };
+  // Later than the edit it replaces, so that it wins a sync even from a phone whose clock is behind.
+  const stamp = (field: TypedField): number =>
+    (typedAt[field] = Math.max(now, (stored.typedAt[field] ?? 0) + 1));
   let card = stored;
   if (phrase !== undefined && phrase !== card.phrase && card.state === 'new') {
     card = withPhrase(card, phrase);
-    typedAt.phrase = now;
+    stamp('phrase');
     delete typedAt.reading;
   }
   if (reading !== undefined) {
     const ruby = reading ? rubyFromTyped(card.phrase, card.lang, reading) : [];
     card = { ...card, reading: reading || null, ruby };
-    typedAt.reading = now;
+    stamp('reading');
   }
   if (translation !== undefined) {
     card = { ...card, translation, translationBy: null, isWordByWord: false };
-    typedAt.translation = now;
+    stamp('translation');
   }
   if (note !== undefined) {
     card = { ...card, note: note || null };
-    typedAt.note = now;
+    stamp('note');
   }
   return { ...card, typedAt, updatedAt: now };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 
 import { Section } from '@/components/Section';
 import type { Card } from '@/domain/cards/card';
@@ -20,11 +20,12 @@ import { NotePanel } from './NotePanel';
 function useCompletion(card: Card): void {
   const services = useServices();
   const hasTranslator = useServerHealth().data?.translator === 'ready';
-  const complete = useEffectEvent(() => {
-    void askForMissingParts(services, card);
-    if (hasTranslator) void askForBetterParts(services, card);
-  });
-  useEffect(() => complete(), [hasTranslator]);
+  // As it was on opening: asking at each change would never end where an answer is no better.
+  const [opening] = useState(card);
+  useEffect(() => void askForMissingParts(services, opening), [services, opening]);
+  useEffect(() => {
+    if (hasTranslator) void askForBetterParts(services, opening);
+  }, [services, opening, hasTranslator]);
 }
 
 function Details({ card }: { card: Card }): ReactElement {
