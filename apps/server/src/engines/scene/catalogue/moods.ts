@@ -1,0 +1,251 @@
+import type { BustPoseType, FaceType, StandingPoseType } from 'react-peeps';
+
+export type Pose = BustPoseType | StandingPoseType;
+
+export interface Mood {
+  /** What people say, or are, in this mood. */
+  cues: string;
+  /** The speaker's, seen close. */
+  poses: Pose[];
+  /** Seen from afar. A mood without them needs its face seen. */
+  standingPoses?: Pose[];
+  faces: FaceType[];
+  listenerFace: FaceType;
+  /** Drawn beside the speaker's head. */
+  mark?: string;
+  /** For a phrase that is all feeling, and names nothing. */
+  picture?: string;
+}
+
+const AT_EASE: Pose[] = ['Hoodie', 'StripedShirt', 'ButtonShirt', 'PoloSweater', 'ShirtCoat'];
+const GESTURING: Pose[] = ['PointingFingerWB', 'PointingFingerBW', 'RoboDanceWB', 'RoboDanceBW'];
+
+export const LISTENING_POSES: Pose[] = [
+  ...AT_EASE,
+  ...(['Sweater', 'BlazerBlackTee', 'Shirt', 'SportyShirt', 'SweaterDots'] as const),
+];
+export const STANDING_LISTENING_POSES: Pose[] = [
+  ...(['EasingBW', 'EasingWB', 'RestingWB', 'ShirtPantsWB', 'PolkaDots'] as const),
+  ...(['BlazerPantsWB', 'CrossedArmsWB', 'ShirtBW'] as const),
+];
+
+export const TELLING: Mood = {
+  cues: 'let me explain, for example, by the way, in other words, the fact is',
+  poses: ['DotJacket', 'PointingUp', 'Explaining'],
+  standingPoses: GESTURING,
+  faces: ['Smile', 'Cute', 'Calm'],
+  listenerFace: 'Smile',
+};
+
+export const ASKING: Mood = {
+  cues: 'what is it?, do you know?, how about you?, which one?, may I ask, question, who is it?',
+  poses: ['Whatever', 'DotJacket', 'Explaining'],
+  standingPoses: ['RoboDanceWB', 'RoboDanceBW'],
+  faces: ['Blank'],
+  listenerFace: 'Smile',
+  mark: '❓',
+};
+
+export const MOODS: Mood[] = [
+  TELLING,
+  ASKING,
+  {
+    cues: 'hello, good morning, good evening, nice to meet you, how do you do, welcome, goodbye, see you later, long time no see, best regards, please treat me well',
+    poses: ['Explaining', 'PointingUp'],
+    standingPoses: ['RoboDanceWB', 'RoboDanceBW'],
+    faces: ['SmileBig', 'Cute', 'Calm'],
+    listenerFace: 'Calm',
+    mark: '👋',
+    picture: '🤝',
+  },
+  {
+    cues: 'thank you, thanks, grateful, I appreciate it, thanks for your hard work, that helps a lot, you are welcome, kind of you, please, could you do me a favour',
+    poses: ['Explaining'],
+    faces: ['Calm'],
+    listenerFace: 'Cute',
+    mark: '✨',
+    picture: '🙏',
+  },
+  {
+    cues: "sorry, excuse me, I apologize, my fault, embarrassed, ashamed, I'm sorry to trouble you, awkward",
+    poses: ['Explaining'],
+    faces: ['Solemn'],
+    listenerFace: 'Smile',
+    mark: '💦',
+    picture: '🙇',
+  },
+  {
+    cues: "yes, I agree, that's right, exactly, okay, all right, I see, of course, indeed, no problem, that's true, understood, sure, that is so, fine, it doesn't matter, never mind",
+    poses: ['PointingUp', 'Sweater', 'Explaining'],
+    faces: ['Calm'],
+    listenerFace: 'Smile',
+    mark: '👍',
+    picture: '✅',
+  },
+  {
+    cues: "no, I disagree, no way, that's wrong, I refuse, impossible, not allowed, I don't like it, I don't think so, hate, not good at",
+    poses: ['ArmsCrossed'],
+    faces: ['Serious'],
+    listenerFace: 'Concerned',
+    mark: '💢',
+    picture: '🙅',
+  },
+  {
+    cues: "I don't know, not sure, no idea, unclear, it can't be helped, whatever, confused, never heard of it, I forgot",
+    poses: ['Whatever'],
+    faces: ['Tired'],
+    listenerFace: 'Blank',
+    mark: '❓',
+    picture: '🤷',
+  },
+  {
+    cues: 'let me think, maybe, perhaps, probably, I wonder, hmm, consider, hesitate, doubt, suspicious, difficult to say, it seems',
+    poses: ['ArmsCrossed', 'Sweater'],
+    faces: ['Suspicious'],
+    listenerFace: 'Smile',
+    mark: '❓',
+    picture: '🤔',
+  },
+  {
+    cues: 'really?, surprised, unbelievable, unexpected, what a shock, oh my god, is that so?, astonishing',
+    poses: ['Whatever', 'Explaining'],
+    faces: ['Explaining'],
+    listenerFace: 'Cheeky',
+    mark: '❗',
+  },
+  {
+    cues: 'amazing, wonderful, great, impressive, beautiful, excellent, awesome, so cool, well done, I envy you, very good, talented',
+    poses: ['Explaining', 'DotJacket'],
+    faces: ['Awe'],
+    listenerFace: 'Calm',
+    mark: '✨',
+  },
+  {
+    cues: "happy, glad, fun, enjoy, looking forward to it, excited, congratulations, that's nice, interesting, pleased",
+    poses: ['Explaining', 'PocketShirt', 'PointingUp'],
+    faces: ['SmileBig', 'Cute', 'Calm'],
+    listenerFace: 'Calm',
+    mark: '✨',
+  },
+  {
+    cues: 'laugh, funny, haha, joke, hilarious, comedy, just kidding',
+    poses: ['Sweater', 'Explaining'],
+    faces: ['SmileLol'],
+    listenerFace: 'Cute',
+  },
+  {
+    cues: 'I love it, I like it, my favourite, cute, adore, in love, big fan',
+    poses: ['Explaining'],
+    faces: ['LoveGrin'],
+    listenerFace: 'Calm',
+    mark: '💕',
+  },
+  {
+    cues: "delicious, tasty, yummy, looks delicious, let's eat, I want to eat it",
+    poses: ['Explaining', 'Coffee'],
+    faces: ['EatingHappy'],
+    listenerFace: 'Cute',
+    mark: '💕',
+  },
+  {
+    cues: "worried, anxious, nervous, in trouble, that's a problem, difficult, tough, too expensive, troublesome, mistake, dangerous, terrible",
+    poses: ['Sweater', 'Whatever', 'Explaining'],
+    faces: ['Concerned'],
+    listenerFace: 'Tired',
+    mark: '💦',
+  },
+  {
+    cues: 'scared, afraid, frightening, horror, panic',
+    poses: ['Sweater'],
+    faces: ['ConcernedFear'],
+    listenerFace: 'Fear',
+    mark: '💦',
+  },
+  {
+    cues: 'sad, lonely, what a pity, disappointed, unfortunately, regret, cry, passed away, too bad, I miss you, moved to tears',
+    poses: ['Explaining', 'Hoodie'],
+    faces: ['Solemn'],
+    listenerFace: 'Tired',
+    mark: '💧',
+  },
+  {
+    cues: 'angry, annoyed, furious, complain, irritating, stop it, frustrating, unfair',
+    poses: ['PocketShirt', 'ArmsCrossed'],
+    faces: ['VeryAngry'],
+    listenerFace: 'ConcernedFear',
+    mark: '💢',
+  },
+  {
+    cues: 'tired, exhausted, sleepy, boring, fed up, worn out, lack of sleep',
+    poses: ['Coffee', 'Hoodie'],
+    faces: ['EyesClosed'],
+    listenerFace: 'Tired',
+    mark: '💤',
+    picture: '🪫',
+  },
+  {
+    cues: 'sick, it hurts, pain, I have a cold, flu, headache, feel unwell, injured',
+    poses: ['Explaining', 'Sweater'],
+    faces: ['Solemn'],
+    listenerFace: 'Concerned',
+    mark: '💫',
+  },
+  {
+    cues: "hurry up, busy, no time, I'm late, urgent, won't make it in time, rush, deadline",
+    poses: ['Device', 'Paper'],
+    faces: ['Hectic'],
+    listenerFace: 'Concerned',
+    mark: '💦',
+  },
+  {
+    cues: "I have an idea, how about this, I suggest, I recommend, why don't we, you should try it, I remember now",
+    poses: ['PointingUp'],
+    standingPoses: ['PointingFingerWB', 'PointingFingerBW'],
+    faces: ['Cheeky'],
+    listenerFace: 'Blank',
+    mark: '💡',
+  },
+  {
+    cues: "do your best, good luck, let's go, I will try hard, you can do it, determined, leave it to me, challenge, don't give up",
+    poses: ['PocketShirt'],
+    faces: ['Driven'],
+    listenerFace: 'Cute',
+    mark: '🔥',
+    picture: '💪',
+  },
+  {
+    cues: 'relax, relieved, take it easy, take a break, peace of mind, comfortable, drink coffee, have some tea',
+    poses: ['Coffee'],
+    faces: ['Contempt'],
+    listenerFace: 'Calm',
+  },
+  {
+    cues: "it's cold, freezing, chilly",
+    poses: ['FurJacket'],
+    faces: ['Hectic'],
+    listenerFace: 'Tired',
+    mark: '❄️',
+  },
+  {
+    cues: "it's hot, sweating, hot and humid, heatwave",
+    poses: ['Shirt'],
+    faces: ['Tired'],
+    listenerFace: 'Concerned',
+    mark: '💦',
+  },
+  ...(
+    [
+      ['Device', 'phone, make a call, phone number, text message, smartphone app'],
+      ['Geek', 'computer, software, email, website, work online, data, programming'],
+      ['Gaming', 'video game, play a game, remote control, press the button'],
+      ['Paper', 'take notes, write it down, document, read, checklist, ticket, report'],
+    ] as const
+  ).map(([pose, cues]): Mood => ({ cues, poses: [pose], faces: ['Smile'], listenerFace: 'Smile' })),
+  {
+    cues: 'go for a walk, walking, jogging, hiking',
+    poses: ['Hoodie'],
+    standingPoses: ['WalkingBW', 'WalkingWB'],
+    faces: ['Calm'],
+    listenerFace: 'Smile',
+  },
+];

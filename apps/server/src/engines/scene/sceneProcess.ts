@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Lang } from '@lts/protocol';
+import sharp from 'sharp';
+
+import type { Clues, Grammar } from './clues';
+import { CueIndex } from './CueIndex';
+import { Dice } from './Dice';
+import { drawScene } from './drawing/drawScene';
+import { Handwriting } from './drawing/Handwriting';
+import { planScene } from './planScene';
+import { readScene } from './readScene';
+import type { SceneFiles } from './sceneFiles';
+
+export interface SceneJob {
+  lang: Lang;
+  texts: Clues<string> & Grammar;
+  clues: Clues<Float32Array>;
+}
+
+export type SceneMethods = { draw(job: SceneJob): Promise<Uint8Array> };
+
+export async function load({ fontPaths, cueVectorsPath }: SceneFiles): Promise<SceneMethods> {
+  // Its cache would keep people's phrases, and no two scenes are alike.
+  sharp.cache(false);
+  sharp.concurrency(1);
+  const index = new CueIndex(
+    new Float32Array(new Uint8Array(await readFile(cueVectorsPath)).buffer),
+  );
+  const handwriting = new Handwriting(fontPaths);
+  return {
+    draw({ lang, texts, clues }) {
+      const { phrase, line } = texts;
+      const reading = readScene(index, clues, texts);
+      const plan = planScene(reading, new Dice(`${phrase}\n${line}`));
+      return drawScene(plan, { phrase, lang }, handwriting);
+    },
+  };
+}
