@@ -6,6 +6,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Tables } from '@/domain/ports/store';
 import { openStore } from '@/infrastructure/sqlite/openStore';
+import type { Sql } from '@/infrastructure/sqlite/sql';
 import { memorySql } from '@/tests/support/memorySql';
 
 /** expo-sqlite keeps each database in a pooled file, behind a header that starts with its path. */
@@ -71,7 +72,7 @@ export async function queryDevice<Row = Record<string, unknown>>(
 /** Closes the onboarded app, writes to its database through its own tables, and opens it at `path`. */
 export async function seed(
   page: Page,
-  write: (tables: Tables) => Promise<unknown>,
+  write: (tables: Tables, sql: Sql) => Promise<unknown>,
   path = '/',
 ): Promise<void> {
   const { origin } = new URL(page.url());
@@ -79,7 +80,7 @@ export async function seed(
 
   await page.goto(`${origin}/health`);
   const sql = await copyOfDatabase(page);
-  await (await openStore(sql)).write(write);
+  await (await openStore(sql)).write((tables) => write(tables, sql));
 
   const bytes = sql.database.serialize();
   const source = createServer((_, response) =>
