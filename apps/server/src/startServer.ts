@@ -5,6 +5,7 @@ import { systemClock } from './clock';
 import { openDatabase } from './database/openDatabase';
 import type { Engine, Engines } from './engines/engines';
 import { startEngines } from './engines/startEngines';
+import { keepMemoryOutOfCoreDumps } from './keepMemoryOutOfCoreDumps';
 import { buildServer } from './server';
 import type { Settings } from './settings';
 
@@ -21,6 +22,7 @@ export async function startServer(
   settings: Settings,
   webDir = BUILT_WEB_APP,
 ): Promise<RunningServer> {
+  await keepMemoryOutOfCoreDumps();
   // The database first, so that a wrong address is told before a long download.
   const database = await openDatabase(settings);
   const engines = await startEngines(settings);

@@ -1,5 +1,8 @@
 import { InferenceSession } from 'onnxruntime-node';
 
+// Unless told otherwise before its first session, ONNX Runtime reports usage to its maker.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 /** Idle threads sleep rather than spin, since several engines share the cores. */
 export function openSession(path: string, threads: number): Promise<InferenceSession> {
   return InferenceSession.create(path, {
