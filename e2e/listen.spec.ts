@@ -36,7 +36,7 @@ test('acceptance 1: the first hour is free, and Listen starts with no account', 
 
   const line = await say(page, server, MEETING);
   await expect(line).toContainText('Japanese');
-  await expect(line).toContainText('The meeting is at three.AI translation');
+  await expect(line).toContainText('The meeting is at three. AI translation');
   await expect(await say(page, server, { lang: 'en', text: 'Fine by me.' })).toHaveText(
     /^English · 0:\d\dFine by me\.\W*$/,
   );
@@ -103,7 +103,7 @@ test('the reader is told what they get, and key words are never passed off as a 
   await expect(page.getByText(offer.keyWords + translatorComing)).toBeVisible();
   expect(server.engines.listener.streams).toEqual([]);
   admit();
-  await expect(await say(page, server, DEADLINE)).toContainText(`${madeBy.dictionary}来週 · 納品`);
+  await expect(await say(page, server, DEADLINE)).toContainText(`${madeBy.dictionary} 来週 · 納品`);
 
   server.engines.translator.currentState = 'ready';
   await expect(page.getByText(offer.translation)).toBeVisible();

@@ -24,7 +24,7 @@ export const live = {
   translatorComing: ' The translator is starting.',
   madeBy: {
     model: 'AI translation',
-    speech: 'Speech model’s translation',
+    speech: 'Quick translation',
     dictionary: 'Key words',
   },
   translating: 'Translating…',

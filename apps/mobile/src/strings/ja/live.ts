@@ -24,7 +24,7 @@ export const live: Strings['live'] = {
     captions: 'あなたの言語だけなので、字幕のみ表示します。',
   },
   translatorComing: '翻訳モデルは準備中です。',
-  madeBy: { model: 'AI翻訳', speech: '音声モデルによる翻訳', dictionary: 'キーワード' },
+  madeBy: { model: 'AI翻訳', speech: '簡易翻訳', dictionary: 'キーワード' },
   translating: '翻訳中…',
   translationLater: '翻訳は後で表示されます。',
   noTranslation: '翻訳なし',

@@ -24,7 +24,7 @@ export const live: Strings['live'] = {
     captions: '对话只有你的语言，因此仅显示字幕。',
   },
   translatorComing: '翻译模型正在启动。',
-  madeBy: { model: 'AI翻译', speech: '语音模型翻译', dictionary: '关键词' },
+  madeBy: { model: 'AI翻译', speech: '简易翻译', dictionary: '关键词' },
   translating: '正在翻译…',
   translationLater: '翻译稍后显示。',
   noTranslation: '无翻译',

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -25,7 +25,9 @@ export function LiveTranscript({ lines, children }: LiveTranscriptProps): ReactE
   const { live } = useCatalogue();
   const list = useRef<FlashListRef<LiveLine>>(null);
   const isSelecting = useIsSelecting();
-  const { isFollowing, follow, scrollProps } = useFollowing(list, isSelecting);
+  // FlashList's own scrollToEnd waits a turn, and throws if the screen has closed by then.
+  const scroller = useCallback(() => list.current?.getNativeScrollRef(), []);
+  const { isFollowing, follow, scrollProps } = useFollowing(scroller, isSelecting);
   return (
     <View
       role="region"

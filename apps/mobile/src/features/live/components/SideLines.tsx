@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -41,20 +41,21 @@ export function PartnerLines({ session }: { session: LiveSession }): ReactElemen
   const lines = useLinesFrom(session, 'a').slice(-PARTNER_LINES);
   const status = useStore(session.state, (state) => state.status);
   const list = useRef<ScrollView>(null);
+  const { scrollProps } = useFollowing(useCallback(() => list.current, []));
   return (
     <ScrollView
       ref={list}
       tabIndex={0}
       className="flex-1"
       contentContainerClassName={`grow gap-3 p-4 ${lines.length === 0 ? 'justify-center' : ''}`}
-      {...useFollowing(list).scrollProps}
+      {...scrollProps}
     >
       {lines.length === 0 && status === 'listening' && <Invitation />}
       {lines.map((line) => (
         <View key={line.id}>
           {line.followsGap && <GapMark />}
           {line.isFinal ? (
-            <LineTranslation line={line} />
+            <LineTranslation line={line} variant="section" />
           ) : (
             <AppText tone="muted">{live.speaking}</AppText>
           )}

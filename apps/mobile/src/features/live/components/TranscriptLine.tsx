@@ -7,6 +7,7 @@ import { lacksTranslation, type LiveLine } from '@/domain/live/liveState';
 import type { Segment } from '@/domain/sessions/session';
 import { SavableLine } from '@/features/cards/components/SavableLine';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
+import type { TextVariant } from '@/theme/typography';
 
 import { TranslationText } from './TranslationText';
 
@@ -15,7 +16,7 @@ type ShownLine = Segment & Partial<Pick<LiveLine, 'isFinal' | 'isStreaming'>>;
 export function GapMark(): ReactElement {
   const { live } = useCatalogue();
   return (
-    <View className="flex-row items-center gap-2 px-4 py-2">
+    <View className="flex-row items-center gap-2 px-4 pt-3">
       <View className="h-px min-w-4 grow bg-border" />
       <AppText variant="caption" tone="muted" className="shrink text-center">
         {live.gap}
@@ -25,7 +26,15 @@ export function GapMark(): ReactElement {
   );
 }
 
-export function LineTranslation({ line }: { line: ShownLine }): ReactElement | null {
+interface LineTranslationProps {
+  line: ShownLine;
+  variant?: TextVariant;
+}
+
+export function LineTranslation({
+  line,
+  variant = 'spoken',
+}: LineTranslationProps): ReactElement | null {
   const { live } = useCatalogue();
   if (!line.translationLang) return null;
   if (lacksTranslation(line) && !line.isStreaming) {
@@ -38,7 +47,7 @@ export function LineTranslation({ line }: { line: ShownLine }): ReactElement | n
   const { translation, translationBy, translationLang } = line;
   return (
     <TranslationText
-      variant="spoken"
+      variant={variant}
       text={translation}
       by={translationBy}
       lang={translationLang}
@@ -64,13 +73,18 @@ export const TranscriptLine = memo(function TranscriptLine({
         role="article"
         aria-busy={isPartial}
         testID={isMarked ? 'marked-line' : undefined}
-        className={`border-l-4 py-2 pl-3 pr-4 ${isMarked ? 'border-primary bg-surface' : 'border-transparent'}`}
+        className={`border-b border-l-4 border-b-border py-3 pl-3 pr-4 ${isMarked ? 'border-l-primary bg-surface' : 'border-l-transparent'}`}
       >
         <AppText variant="caption" tone="muted">
           {`${common.languageNames[line.lang]} · ${when}`}
         </AppText>
         {isPartial ? (
-          <AppText variant="spoken" tone="muted" lang={line.lang} className="pr-12">
+          <AppText
+            variant="spoken"
+            tone="muted"
+            lang={line.lang}
+            className="min-h-11 pr-12 pt-1 leading-9"
+          >
             {line.text}
           </AppText>
         ) : (

@@ -1,10 +1,15 @@
 import type { Lang, TranslatedBy } from '@lts/protocol';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import type { TextVariant } from '@/theme/typography';
+
+const GAP = '\u2002';
+
+function unbroken(label: string): string {
+  return label.replaceAll(' ', '\u00a0');
+}
 
 interface TranslationTextProps {
   text: string;
@@ -29,19 +34,23 @@ export function TranslationText({
       </AppText>
     );
   }
-  const isKeyWords = by === 'dictionary';
-  const label = (
-    <AppText variant="caption" isBold={isKeyWords} tone={isKeyWords ? 'secondary' : 'muted'}>
-      {by ? live.madeBy[by] : live.translating}
-    </AppText>
-  );
-  return (
-    <View>
-      {isKeyWords && label}
-      <AppText variant={variant} lang={lang} tone={isKeyWords ? 'secondary' : 'primary'}>
+  const label = by ? live.madeBy[by] : live.translating;
+  if (by === 'dictionary') {
+    return (
+      <AppText variant={variant} lang={lang} tone="secondary">
+        <AppText isBold variant="caption" tone="secondary">
+          {`${label}${GAP}`}
+        </AppText>
         {text}
       </AppText>
-      {!isKeyWords && label}
-    </View>
+    );
+  }
+  return (
+    <AppText variant={variant} lang={lang} tone="primary">
+      {`${text}${GAP}`}
+      <AppText variant="caption" tone="muted">
+        {unbroken(label)}
+      </AppText>
+    </AppText>
   );
 }

@@ -1,11 +1,7 @@
-import { type RefObject, useEffect, useRef, useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 
 const NEAR_END_PX = 32;
-
-interface Scroller {
-  scrollToEnd(options: { animated: boolean }): unknown;
-}
 
 interface Following {
   isFollowing: boolean;
@@ -17,15 +13,18 @@ interface Following {
 }
 
 /** Keeps a growing list at its end, until the reader scrolls back or while `isHeld`. */
-export function useFollowing(list: RefObject<Scroller | null>, isHeld = false): Following {
+export function useFollowing(
+  scroller: () => ScrollView | null | undefined,
+  isHeld = false,
+): Following {
   const [isFollowing, setFollowing] = useState(true);
   const lastOffset = useRef(0);
   const isPinned = isFollowing && !isHeld;
 
   function keepUp(): void {
-    if (isPinned) list.current?.scrollToEnd({ animated: false });
+    if (isPinned) scroller()?.scrollToEnd({ animated: false });
   }
-  useEffect(keepUp, [isPinned, list]);
+  useEffect(keepUp, [isPinned, scroller]);
 
   return {
     isFollowing,

@@ -1,4 +1,3 @@
-import { totalSecondsLeft } from '@lts/protocol';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
@@ -9,7 +8,6 @@ import { isRunning } from '@/domain/live/liveState';
 import type { LivePlan } from '@/domain/live/plan';
 import { partOfDay } from '@/domain/sessions/session';
 import { openCard } from '@/features/cards/services/cardSheet';
-import { useBalance } from '@/features/purchase/hooks/useBalance';
 import { refreshBalance } from '@/features/purchase/services/balance';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { useServices } from '@/features/shell/hooks/useServices';
@@ -83,11 +81,4 @@ export function useLiveSession(firstPlan: LivePlan): LiveSession {
   useScreenKeptAwake(useStore(session.state, isRunning));
   useOnwardJourney(session);
   return session;
-}
-
-/** The stream's figure, or the last known balance until it has one. */
-export function useSecondsLeft(session: LiveSession): number | null {
-  const { balance } = useBalance();
-  const streamed = useStore(session.state, ({ secondsLeft }) => secondsLeft);
-  return streamed ?? (balance && totalSecondsLeft(balance));
 }

@@ -1,6 +1,7 @@
 import type { Lang } from '@lts/protocol';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { RoundButton } from '@/components/RoundButton';
 import { faceToFacePlan, firstPair, type LanguagePair, withLanguage } from '@/domain/live/plan';
@@ -21,6 +22,7 @@ export function FaceToFaceScreen(): ReactElement {
   const [pair, setPair] = useState(() => firstPair(profile.get()));
   const session = useLiveSession(faceToFacePlan(pair));
   const { toggle, stop } = useLiveControls(session);
+  const halt = useStore(session.state, (state) => state.halt);
 
   function choose(side: keyof LanguagePair, lang: Lang): void {
     const chosen = withLanguage(pair, side, lang);
@@ -56,7 +58,7 @@ export function FaceToFaceScreen(): ReactElement {
         onChoose={(lang) => choose('owner', lang)}
       >
         <OwnerLines session={session} />
-        <LiveNotices session={session} />
+        <LiveNotices session={session} halt={halt} />
         <SelectionBar />
       </Half>
     </Frame>

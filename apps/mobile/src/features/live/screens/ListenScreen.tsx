@@ -8,6 +8,7 @@ import { Page } from '@/features/shell/components/Page';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { useServices } from '@/features/shell/hooks/useServices';
 
+import { HaltExplainer } from '../components/HaltNotice';
 import { ListenDock } from '../components/ListenDock';
 import { ListenTips } from '../components/ListenTips';
 import { LiveNotices } from '../components/LiveNotices';
@@ -20,8 +21,15 @@ import type { LiveSession } from '../services/LiveSession';
 /** Apart from the screen, so that a new word redraws nothing else. */
 function AllLines({ session }: { session: LiveSession }): ReactElement {
   const lines = useStore(session.state, (state) => state.lines);
-  const isHalted = useStore(session.state, ({ halt }) => halt !== null);
-  return <LiveTranscript lines={lines}>{!isHalted && <ListenTips />}</LiveTranscript>;
+  const halt = useStore(session.state, (state) => state.halt);
+  return (
+    <>
+      <LiveTranscript lines={lines}>
+        {halt ? <HaltExplainer halt={halt} /> : <ListenTips />}
+      </LiveTranscript>
+      <LiveNotices session={session} halt={lines.length > 0 ? halt : null} />
+    </>
+  );
 }
 
 export function ListenScreen(): ReactElement {
@@ -35,7 +43,6 @@ export function ListenScreen(): ReactElement {
         <OfferLine session={session} readerLang={plan.readerLang} sourceLangs={plan.sourceLangs} />
       </View>
       <AllLines session={session} />
-      <LiveNotices session={session} />
       <SelectionBar />
       <ListenDock session={session} />
     </Page>

@@ -144,7 +144,11 @@ export class LiveSession {
         title: options.title,
       },
       {
-        onFailure: () => this.pause('storage'),
+        onFailure: () => {
+          if (this.isStopped) return;
+          this.endStretch();
+          this.tell({ type: 'paused', halt: 'storage' });
+        },
         onGold: (segment, returned) => {
           this.tell({ type: 'goldRead', goldByLine: new Map([[segment.id, segment.gold]]) });
           if (returned.length > 0) options.onReturned(returned);

@@ -13,6 +13,7 @@ interface WriterEvents {
 export class SessionWriter {
   private readonly returnWatch: ReturnWatch;
   private readonly unsaved = new Map<string, Segment>();
+  private isStored = false;
   private lastWrite = Promise.resolve(true);
 
   constructor(
@@ -66,8 +67,10 @@ export class SessionWriter {
     const lines = [...this.unsaved.values()];
     const inserted = await this.services.store.write(async (tables) => {
       const { billedSeconds, langs } = session;
-      if (!(await tables.sessions.get(session.id))) await tables.sessions.insert(session);
-      else await tables.sessions.update(session.id, { billedSeconds, langs });
+      if (!this.isStored) await tables.sessions.insert(session);
+      // What arrives after the user has deleted the Session must not bring it back.
+      else if (!(await tables.sessions.get(session.id))) return [];
+      await tables.sessions.update(session.id, { billedSeconds, langs });
       const results = [];
       for (const line of lines) {
         const { id, translation, translationBy } = line;
@@ -77,6 +80,7 @@ export class SessionWriter {
       }
       return results;
     });
+    this.isStored = true;
     for (const line of lines) if (this.unsaved.get(line.id) === line) this.unsaved.delete(line.id);
     for (const { segment, returned } of inserted) {
       if (segment.gold.length > 0) this.events.onGold(segment, returned);

@@ -21,6 +21,8 @@ const TIMING: StreamTiming = { stallMs: 5000, backoffMs: [500, 2000, 5000] };
 /** Speech from just before `ready` is sent too, so that a first word is not clipped. */
 const MAX_HELD_AUDIO_MS = 800;
 
+const MAX_PREPARING_MS = 8000;
+
 const REFUSALS: Partial<Record<Outcome, Halt | 'noBalance'>> = {
   no_balance: 'noBalance',
   busy: 'busy',
@@ -80,7 +82,7 @@ export class Stretch {
       const halt = REFUSALS[outcome] ?? (waitMs === undefined ? 'connectionLost' : null);
       if (halt) return this.events.onHalt(halt);
       this.events.onOutage();
-      await Promise.race([new Promise((resolve) => setTimeout(resolve, waitMs)), this.ended]);
+      await this.waitAtMost(waitMs!, this.ended);
     }
   }
 
@@ -98,11 +100,11 @@ export class Stretch {
     const { services, plan } = this;
     const backend = services.backend();
     this.connection = undefined;
-    const prepared = await Promise.race([
+    const prepared = await this.waitAtMost(
+      MAX_PREPARING_MS,
       Promise.all([backend.token(), readHints(services, plan.sourceLangs), this.askHealth()]),
-      this.ended,
-    ]);
-    if (!prepared || this.isEnded) return 'stopped';
+    );
+    if (!prepared || this.isEnded) return 'dropped';
     const [token, hints] = prepared;
     const { mode, sourceLangs } = plan;
     const connection = new Connection(
@@ -116,6 +118,13 @@ export class Stretch {
     if (connection.isReady) this.events.onDisconnected();
     if (outcome === 'unauthorized') await backend.forgetToken(token);
     return outcome;
+  }
+
+  /** Gives nothing if the time runs out, or the stretch ends, first. */
+  private waitAtMost<Result>(limitMs: number, work: Promise<Result>): Promise<Result | void> {
+    let timer: ReturnType<typeof setTimeout>;
+    const late = new Promise<void>((resolve) => (timer = setTimeout(resolve, limitMs)));
+    return Promise.race([work, late, this.ended]).finally(() => clearTimeout(timer));
   }
 
   /** So that the reader is told what they will get before a second is billed. */

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { Pressable } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { ConfirmDialog } from '@/features/shell/components/ConfirmDialog';
 import { useAction } from '@/features/shell/hooks/useAction';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
@@ -36,12 +38,15 @@ export function DeleteDialog({
       onConfirm={remove.run}
       onCancel={onClose}
     >
-      <Chip
+      <Pressable
         role="checkbox"
-        label={sessions.blankQuotes}
-        isChosen={blanksQuotes}
+        aria-checked={blanksQuotes}
         onPress={() => setBlanksQuotes(!blanksQuotes)}
-      />
+        className="min-h-11 flex-row items-center gap-3 active:opacity-70"
+      >
+        <Icon name={blanksQuotes ? 'checked' : 'unchecked'} tone="primary" size={24} />
+        <AppText className="flex-1">{sessions.blankQuotes}</AppText>
+      </Pressable>
     </ConfirmDialog>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type TextStyle, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -14,6 +14,9 @@ import { showNotice } from '@/features/shell/services/toasts';
 
 import { sendLink, WAY_TO_SEND } from '../services/sendLink';
 import { noteRevocations, pendingRevocations } from '../services/shareLinks';
+
+/** The font would draw 7x4 in a link as 7×4. */
+const AS_TYPED: TextStyle = { fontVariant: ['no-contextual'] };
 
 function LinkPanel({ link, isPending }: { link: ShareLink; isPending: boolean }): ReactElement {
   const { share } = useCatalogue().sessions;
@@ -38,7 +41,7 @@ function LinkPanel({ link, isPending }: { link: ShareLink; isPending: boolean })
             {isPending ? share.revoking : share.revoked}
           </AppText>
         ) : (
-          <AppText selectable variant="secondary" tone="primary">
+          <AppText selectable variant="secondary" tone="primary" style={AS_TYPED}>
             {link.url}
           </AppText>
         )}
