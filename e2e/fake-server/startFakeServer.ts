@@ -8,7 +8,7 @@ import { createScriptedEngines } from './scriptedEngines';
 import { SettableClock } from './SettableClock';
 import { SocketFaults } from './SocketFaults';
 import { TestClient } from './TestClient';
-import { createTestStorage } from './testDatabase';
+import { createTestStorage, type TestStorage } from './testDatabase';
 
 export interface FakeServerOptions {
   webDir?: string;
@@ -17,17 +17,19 @@ export interface FakeServerOptions {
   environment?: Record<string, string>;
   /** Engines to serve in place of the scripted ones. The caller closes them. */
   engines?: Partial<Engines>;
+  /** A database that other copies share. The caller removes it. */
+  storage?: TestStorage['environment'];
 }
 
 export type FakeServer = Awaited<ReturnType<typeof startFakeServer>>;
 
 /** The real server, in this process, with scripted engines and fault switches. */
 export async function startFakeServer(options: FakeServerOptions = {}) {
-  const storage = await createTestStorage();
+  const ownStorage = options.storage ? null : await createTestStorage();
   const settings = readSettings({
     TEST_PURCHASES: 'on',
     RATE_LIMITS: 'off',
-    ...storage.environment,
+    ...(options.storage ?? ownStorage?.environment),
     ...options.environment,
   });
   const database = await openDatabase(settings);
@@ -67,7 +69,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
       app.server.closeAllConnections();
       await closed;
       await database.destroy();
-      await storage.remove();
+      await ownStorage?.remove();
     },
   };
 }

@@ -16,6 +16,16 @@ const webAddressSchema = z
   .url({ protocol: /^https?$/ })
   .transform((url) => url.replace(/\/+$/, ''));
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxiesSchema = z
+  .string()
+  .refine(
+    (value) =>
+      /^(on|off|\d+)$/.test(value) ||
+      value.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success),
+    'Give on, off, a count of proxies, or their addresses with commas between them.',
+  );
+
 /** The environment's settings. Each description is its line in `--help`. */
 export const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8787).describe('Port (8787)'),
@@ -30,7 +40,9 @@ export const environmentSchema = z.object({
   TEST_PURCHASES: switchSchema(false).describe('on|off: accept receipts that prove nothing (off)'),
   RATE_LIMITS: switchSchema(true).describe('on|off (on)'),
   PUBLIC_URL: webAddressSchema.optional().describe('The address in share links'),
-  TRUST_PROXY: z.string().optional().describe('on, a count of proxies, or their addresses (off)'),
+  TRUST_PROXY: proxiesSchema
+    .optional()
+    .describe('on, a count of proxies, or their addresses (off)'),
   SPEECH_MODEL: z
     .string()
     .default('openai/whisper-small')

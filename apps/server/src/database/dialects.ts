@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -22,11 +24,24 @@ class ImmediateSqliteDriver extends SqliteDriver {
   }
 }
 
-export function sqliteDialect(file: string): Dialect {
+async function openSqlite(file: string, triesLeft = 20): Promise<Sqlite.Database> {
   const database = new Sqlite(file);
-  for (const pragma of ['journal_mode = wal', 'synchronous = full', 'secure_delete = on']) {
-    database.pragma(pragma);
+  try {
+    return database.exec(
+      'pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on',
+    );
+  } catch (error) {
+    database.close();
+    // SQLite does not wait for the lock when two processes switch a new file to WAL together.
+    const isBusy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+    if (!isBusy || triesLeft === 0) throw error;
+    await sleep(Math.random() * 100);
+    return openSqlite(file, triesLeft - 1);
   }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const database = (): Promise<Sqlite.Database> => openSqlite(file);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateSqliteDriver({ database }),
   });

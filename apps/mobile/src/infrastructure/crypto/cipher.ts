@@ -28,7 +28,9 @@ export const cipher: Cipher = {
         // Android takes only bytes here, whatever the types say.
         const data = AESSealedData.fromCombined(z.util.base64ToUint8Array(sealed));
         const bytes = await aesDecryptAsync(data, key, { additionalData: utf8(label) });
-        return new TextDecoder().decode(bytes);
+        // Android gives its whole buffer, which Java allows to be longer than the text.
+        const length = data.combinedSize - data.ivSize - data.tagSize;
+        return new TextDecoder().decode(bytes.subarray(0, length));
       },
     };
   },

@@ -32,6 +32,7 @@ export const purchase = {
       terms: 'Renewing adds a month, and at once resets your membership time to 5 hours.',
     },
   },
+  renewLater: 'You can renew in the last week, or once this month’s hours are used up.',
   testOnly: 'These are test purchases. No money is charged.',
   notSetUp:
     'Buying is not set up on this server. Create an account in Settings, and its operator can add time for you.',
@@ -42,7 +43,7 @@ export const purchase = {
   failed: 'The payment failed. Nothing was added.',
   pending: 'A purchase is pending. It will be added as soon as the server confirms it.',
   history: 'Recent purchases',
-  statuses: { pending: 'Pending', paid: 'Paid', failed: 'Failed', refunded: 'Refunded' },
+  statuses: { pending: 'Pending', paid: 'Confirmed', failed: 'Failed', refunded: 'Refunded' },
   testOutcome: 'Test payments',
   testOutcomes: { approved: 'Approve', failed: 'Fail', pending: 'Stay pending' },
   restore: 'Restore purchases',

@@ -35,6 +35,7 @@ export const purchase: Strings['purchase'] = {
       terms: '期間が1か月延び、メンバーシップの残り時間はすぐに5時間に戻ります。',
     },
   },
+  renewLater: '期間の最後の1週間になるか、今月の時間を使い切ると延長できます。',
   testOnly: 'これはテスト購入です。料金はかかりません。',
   notSetUp:
     'このサーバーでは購入が設定されていません。設定でアカウントを作成すると、運営者が時間を追加できます。',
@@ -45,7 +46,7 @@ export const purchase: Strings['purchase'] = {
   failed: '支払いに失敗しました。何も追加されていません。',
   pending: '保留中の購入があります。サーバーで確認され次第、追加されます。',
   history: '最近の購入',
-  statuses: { pending: '保留中', paid: '支払い済み', failed: '失敗', refunded: '返金済み' },
+  statuses: { pending: '保留中', paid: '確認済み', failed: '失敗', refunded: '返金済み' },
   testOutcome: 'テスト支払いの結果',
   testOutcomes: { approved: '承認する', failed: '失敗させる', pending: '保留にする' },
   restore: '購入を復元',

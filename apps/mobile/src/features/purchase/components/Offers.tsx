@@ -8,9 +8,13 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
+import { DAY_MS } from '@/domain/days';
 import type { Product } from '@/domain/ports/billing';
 import { useCatalogue, useDateFormat } from '@/features/shell/hooks/useCatalogue';
 import { useServerHealth } from '@/features/shell/hooks/useServerHealth';
+import { useServices } from '@/features/shell/hooks/useServices';
+
+const RENEWAL_WINDOW_MS = 7 * DAY_MS;
 
 interface OffersProps {
   products: Product[];
@@ -28,11 +32,15 @@ export function Offers({
   onBuy,
 }: OffersProps): ReactElement {
   const { purchase } = useCatalogue();
+  const { now } = useServices();
   const formatDate = useDateFormat();
   const hasExplainer = useServerHealth().data?.explainer !== 'none';
   const membership = products.find(({ kind }) => kind === 'membership');
   const endsOn = balance?.memberPeriodEnd && formatDate(Date.parse(balance.memberPeriodEnd), 'PPp');
   const step = balance?.isMember ? 'renew' : balance?.trialUsed ? 'join' : 'trial';
+  // A renewal resets the hours, so one made early would throw away most of a month's.
+  const msLeft = Date.parse(balance?.memberPeriodEnd ?? '') - now();
+  const isTooEarly = step === 'renew' && !!balance?.memberSecondsLeft && msLeft > RENEWAL_WINDOW_MS;
   const { explanations, ...otherBenefits } = purchase.benefits;
   const benefits = [...Object.values(otherBenefits), ...(hasExplainer ? [explanations] : [])];
 
@@ -73,9 +81,9 @@ export function Offers({
               </View>
             ))}
             {!hasExplainer && <Banner tone="muted" text={purchase.noExplainer} />}
-            {buyButton('membership', purchase.steps[step].action)}
+            {!isTooEarly && buyButton('membership', purchase.steps[step].action)}
             <AppText variant="secondary" tone="muted">
-              {purchase.steps[step].terms}
+              {isTooEarly ? purchase.renewLater : purchase.steps[step].terms}
             </AppText>
           </Panel>
         </Section>

@@ -31,5 +31,15 @@ export function useBalance(): BalanceView {
     enabled: isOnline,
     refetchInterval: ({ state }) => (state.error ? RETRY_MS : false),
   });
-  return { balance: kept.data ?? null, isUnreachable: !isOnline || fresh.isError };
+  const balance = kept.data ?? null;
+  const isUnreachable = !isOnline || fresh.isError;
+  // With no server to ask, the device's clock ends the membership.
+  const hasLapsed =
+    isUnreachable &&
+    balance?.isMember &&
+    Date.parse(balance.memberPeriodEnd ?? '') <= services.now();
+  return {
+    balance: hasLapsed ? { ...balance, isMember: false, memberSecondsLeft: 0 } : balance,
+    isUnreachable,
+  };
 }
