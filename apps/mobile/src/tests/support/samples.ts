@@ -49,7 +49,7 @@ export function aCard(fields: Partial<Card> = {}): Card {
     ruby: [],
     reading: null,
     translation: 'laying the groundwork',
-    translationBy: 'dictionary',
+    translationBy: 'model',
     isWordByWord: false,
     gloss: null,
     notes: null,

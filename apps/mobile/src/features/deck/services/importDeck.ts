@@ -1,4 +1,5 @@
 import { imageKindOf } from '@/domain/cards/imageKind';
+import { DeckFileError } from '@/domain/deckFile/deckFileError';
 import { DeckReader } from '@/domain/deckFile/DeckReader';
 import type { PicturedRecord } from '@/domain/deckFile/format';
 import type { Services } from '@/domain/ports/services';
@@ -58,7 +59,8 @@ export async function importDeck(
     });
   } catch (error) {
     await images.remove(written);
-    throw error;
+    // Records that are sound one by one can still clash, as where two cards claim one review.
+    throw /constraint failed/.test(String(error)) ? new DeckFileError('damaged') : error;
   }
   return counts;
 }
