@@ -1,30 +1,25 @@
-import type { DictionaryNotes, Explanation, Lang, TranslateRequest } from '@lts/protocol';
+import type { DictionaryNotes, Explanation, Lang, Token, TranslateRequest } from '@lts/protocol';
 
 import type { Engines, Lexicon } from '../engines/engines';
 import { bareText, hasLoop, isUsableTranslation, isWrittenIn } from '../engines/text/outputChecks';
 import { Refusal } from '../refusal';
 
 const MAX_TRIES = 2;
+const MAX_WORDS_INSIDE = 2;
 
 type Parts = Omit<Explanation, 'text'>;
 
-/** Dictionary forms between bars. A phrase's closing auxiliaries and particles may change. */
-async function lemmasOf(
-  text: string,
-  lang: Lang,
-  lexicon: Lexicon,
-  isPhrase = false,
-): Promise<string> {
-  const words = (await lexicon.analyse(text, lang)).tokens.filter(
-    ({ pos }) => pos !== 'punctuation',
-  );
-  const lastContentWord = words.findLastIndex(
-    ({ pos }) => pos !== 'auxiliary' && pos !== 'particle',
-  );
-  const kept = isPhrase && lastContentWord >= 0 ? words.slice(0, lastContentWord + 1) : words;
-  return `|${kept.map(({ lemma }) => lemma).join('|')}|`;
+async function wordsOf(text: string, lang: Lang, lexicon: Lexicon): Promise<Token[]> {
+  return (await lexicon.analyse(text, lang)).tokens.filter(({ pos }) => pos !== 'punctuation');
 }
 
+/** A Japanese phrase is still itself with other auxiliaries and particles at its end. */
+function withoutEnding(words: Token[]): Token[] {
+  const last = words.findLastIndex(({ pos }) => pos !== 'auxiliary' && pos !== 'particle');
+  return last < 0 ? words : words.slice(0, last + 1);
+}
+
+/** In any inflection, and with an object inside it ("pick you up"). */
 async function usesPhrase(
   example: string,
   { phrase, lang }: TranslateRequest,
@@ -32,11 +27,23 @@ async function usesPhrase(
 ): Promise<boolean> {
   // In English, letters alone would find "art" in "start".
   if (lang !== 'en' && bareText(example).includes(bareText(phrase))) return true;
-  const [exampleLemmas, phraseLemmas] = await Promise.all([
-    lemmasOf(example, lang, lexicon),
-    lemmasOf(phrase, lang, lexicon, true),
+  const [words, phraseWords] = await Promise.all([
+    wordsOf(example, lang, lexicon),
+    wordsOf(phrase, lang, lexicon),
   ]);
-  return exampleLemmas.includes(phraseLemmas);
+  const wanted = lang === 'ja' ? withoutEnding(phraseWords) : phraseWords;
+  const spelling = (text: string, { start, end }: Token): string =>
+    bareText(text.slice(start, end));
+  return words.some((_, from) => {
+    let found = 0;
+    for (const word of words.slice(from, from + wanted.length + MAX_WORDS_INSIDE)) {
+      const next = wanted[found];
+      if (!next) break;
+      // A word on its own may be given another dictionary form than in a sentence.
+      if (word.lemma === next.lemma || spelling(example, word) === spelling(phrase, next)) found++;
+    }
+    return found === wanted.length;
+  });
 }
 
 /** The usage may quote the phrase and others like it, which says nothing of its own language. */

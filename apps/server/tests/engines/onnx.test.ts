@@ -11,6 +11,8 @@ import { Graph } from '../../src/engines/onnx/Graph';
 import { attention, blockLinear, embedding, linear, quantise } from '../../src/engines/onnx/layers';
 import { openSafetensors } from '../../src/engines/onnx/safetensors';
 
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 const folder = mkdtempSync(join(tmpdir(), 'onnx-test-'));
 after(() => rmSync(folder, { recursive: true }));
 

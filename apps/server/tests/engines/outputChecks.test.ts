@@ -12,6 +12,8 @@ const PASSING: Row[] = [
   ['ja', '質問してもいいですか', 'en', 'May I ask a question?'],
   ['ja', 'そうそうそう', 'en', 'Yes, yes, yes, yes, yes, yes, yes.'],
   ['ja', '学生', 'zh', '学生'],
+  ['en', 'Sometimes.', 'ja', '時々。'],
+  ['en', 'That is a lie.', 'ja', 'それは噓です。'],
   ['en', 'Understood.', 'ja', '了解。'],
   ['en', 'Twenty twenty-seven', 'ja', '2027'],
   ['en', 'OK', 'zh', 'OK'],
@@ -34,6 +36,9 @@ const FAILING: Row[] = [
   ['en', 'Good morning.', 'ja', 'Good morning to you.'],
   ['zh', '早上好', 'en', 'Доброе утро, friend'],
   ['zh', '早上好', 'en', '...'],
+  ['en', 'Thank you.', 'ja', '谢谢。'],
+  ['en', 'Thank you.', 'zh', '謝謝你。'],
+  ['ja', '納期', 'zh', '納期'],
   ['en', 'Let me check that for you.', 'zh', '确认一下'.repeat(40)],
   [
     'ja',

@@ -85,16 +85,6 @@ describe('billing', { concurrency: true }, () => {
     assert.deepEqual(await device.balance(), atStall);
   });
 
-  test('fractions of a second add up across streams', async (t) => {
-    const { device } = await streamFixture(t);
-    for (let count = 0; count < 5; count++) {
-      const stream = await StreamClient.start(device);
-      stream.sendAudio(1900);
-      await stream.stop();
-    }
-    assert.equal((await device.balance()).freeSecondsLeft, FREE_SECONDS - 9);
-  });
-
   test('streams on two copies of the server never overdraw one balance', async (t) => {
     const { server, device } = await streamFixture(t);
     const { DATA_DIR, DATABASE_URL = '' } = server.settings;
@@ -157,6 +147,16 @@ describe('billing', { concurrency: true }, () => {
     assert.equal((await unstarted.closed)?.reason, 'restarting');
     assert.equal(finalTranslationsOf(stream).length, 1);
   });
+});
+
+test('fractions of a second add up across streams', async (t) => {
+  const { device } = await streamFixture(t);
+  for (let count = 0; count < 5; count++) {
+    const stream = await StreamClient.start(device);
+    stream.sendAudio(1900);
+    await stream.stop();
+  }
+  assert.equal((await device.balance()).freeSecondsLeft, FREE_SECONDS - 9);
 });
 
 test('billable time runs to the last audio, and is never less than its length', () => {

@@ -22,6 +22,18 @@ const REPLY =
 const PROMPT_MARKUP =
   /<[|｜]|<\/?think>|\[(source text|background information)\]|【(待翻译文本|背景信息)】/iu;
 
+/** The Han characters of a national standard that is laid out as EUC. */
+function hanOf(encoding: string): Set<string> {
+  const bytes: number[] = [];
+  for (let row = 0xb0; row <= 0xf7; row++) {
+    for (let cell = 0xa1; cell <= 0xfe; cell++) bytes.push(row, cell);
+  }
+  return new Set(`々〇${new TextDecoder(encoding).decode(Uint8Array.from(bytes))}`);
+}
+
+/** These tell short Japanese from Chinese, and simplified Chinese from traditional. */
+const USUAL_HAN = { ja: hanOf('euc-jp'), zh: hanOf('gb2312') };
+
 function count(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
@@ -44,6 +56,8 @@ export function isWrittenIn(text: string, lang: Lang): boolean {
   const [han, kana, latin] = [count(text, HAN), count(text, KANA), count(text, LATIN_WORD)];
   if (count(text, OTHER_LETTER) > 1) return false;
   if (lang === 'en') return latin > 0 && (han + kana) * 3 <= latin;
+  const unusual = (text.match(HAN) ?? []).filter((character) => !USUAL_HAN[lang].has(character));
+  if (unusual.length * 4 > han + kana) return false;
   if (lang === 'zh') return han > 0 && han >= latin && kana * 8 <= han;
   return han + kana >= Math.max(latin, 1) && (han <= MAX_KANJI_ALONE || kana * 8 >= han);
 }
