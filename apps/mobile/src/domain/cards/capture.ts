@@ -4,6 +4,7 @@ import { freshSchedule } from '../review/schedule';
 import type { Segment, Session } from '../sessions/session';
 import type { Card } from './card';
 import { checkedPhrase } from './phrase';
+import { rubyFromTokens } from './reading';
 import { overlaps } from './selection';
 
 /** What a card holds until the server has answered. */
@@ -54,6 +55,7 @@ export function capturedCard({ id, now, nativeLang, session, segment, span }: Ca
   const { phrase, normPhrase } = checkedPhrase(segment.text.slice(span.start, span.end));
   const start = segment.text.indexOf(phrase, span.start);
   const end = start + phrase.length;
+  const tokens = tokensWithin(segment.tokens, { start, end });
   return {
     ...UNANSWERED,
     ...freshSchedule(now),
@@ -62,7 +64,8 @@ export function capturedCard({ id, now, nativeLang, session, segment, span }: Ca
     phrase,
     normPhrase,
     lang: segment.lang,
-    tokens: tokensWithin(segment.tokens, { start, end }),
+    tokens,
+    ruby: rubyFromTokens(phrase, segment.lang, tokens),
     note: null,
     typedAt: {},
     sourceSessionId: session.id,

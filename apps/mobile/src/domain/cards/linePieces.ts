@@ -8,7 +8,7 @@ import { selectableWords } from './words';
 export interface LinePiece extends Span {
   /** What a tap selects. */
   word: Span;
-  gold: { isFirst: boolean; isLast: boolean } | null;
+  gold: { cardId: string; isFirst: boolean; isLast: boolean } | null;
 }
 
 const OPENING_MARKS = /[\p{Ps}\p{Pi}]+$/u;
@@ -38,7 +38,9 @@ export function linePieces(segment: Segment): LinePiece[] {
         start,
         end,
         word,
-        gold: gold ? { isFirst: gold.start === start, isLast: gold.end === end } : null,
+        gold: gold
+          ? { cardId: gold.cardId, isFirst: gold.start === start, isLast: gold.end === end }
+          : null,
       };
     });
   });

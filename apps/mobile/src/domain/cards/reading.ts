@@ -1,4 +1,4 @@
-import type { Lang, Ruby } from '@lts/protocol';
+import type { Lang, Ruby, Token } from '@lts/protocol';
 
 import { normalise } from '../text/normalise';
 
@@ -61,9 +61,23 @@ function spreadKana(phrase: string, reading: string): Ruby[] | null {
   return ruby.length > 0 ? ruby : null;
 }
 
+function spread(phrase: string, lang: Lang, reading: string): Ruby[] | null {
+  return lang === 'zh' ? spreadPinyin(phrase, reading) : spreadKana(phrase, reading);
+}
+
+/** What the line's own tokens say, to show at once and offline until the look-up has answered. */
+export function rubyFromTokens(phrase: string, lang: Lang, tokens: Token[]): Ruby[] {
+  return tokens.flatMap(({ start, end, reading }) =>
+    (spread(phrase.slice(start, end), lang, reading) ?? []).map((ruby) => ({
+      ...ruby,
+      start: ruby.start + start,
+      end: ruby.end + start,
+    })),
+  );
+}
+
 /** Puts a typed reading over the characters it belongs to, or else over the whole phrase. */
 export function rubyFromTyped(phrase: string, lang: Lang, typed: string): Ruby[] {
   const reading = typed.normalize('NFKC');
-  const spread = lang === 'zh' ? spreadPinyin(phrase, reading) : spreadKana(phrase, reading);
-  return spread ?? [{ start: 0, end: phrase.length, reading }];
+  return spread(phrase, lang, reading) ?? [{ start: 0, end: phrase.length, reading }];
 }

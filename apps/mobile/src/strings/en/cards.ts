@@ -16,7 +16,7 @@ export const cards = {
     tooMuchText: 'This can be at most 2,000 characters long.',
   },
 
-  titles: { saved: 'Saved to your deck', alreadySaved: 'Already in your deck', opened: 'Card' },
+  titles: { saved: 'Card saved', alreadySaved: 'Already saved', opened: 'Card' },
   play: 'Play the phrase',
   playExample: 'Play the example',
   silentWhileListening: 'Nothing is played aloud while the microphone is on.',
@@ -24,7 +24,7 @@ export const cards = {
   dictionarySense: 'Dictionary meaning',
   typed: 'Your translation',
   wordByWord: 'Word by word, not a translation',
-  wordByWordShort: (meanings: string) => `Word by word: ${meanings}`,
+  wordByWordShort: 'Word by word · ',
   typeTranslation: 'Type a translation',
   sceneOf: (phrase: string) => `A drawing of the scene for “${phrase}”`,
   momentPattern: 'EEE, PP · p',
@@ -38,7 +38,8 @@ export const cards = {
   builtFrom: 'How it is built',
   tone: 'Tone',
   gloss: 'Dictionary gloss',
-  otherSenses: (count: number) => (count === 1 ? '1 other meaning' : `${count} other meanings`),
+  otherSenses: (count: number) =>
+    `Dictionary gloss: ${count} more ${count === 1 ? 'meaning' : 'meanings'}`,
   notInDictionary: 'The dictionaries have nothing on this phrase. If it was misheard, correct it.',
   aiExplanation: 'AI explanation',
   aiOffer: 'When to use this phrase, with a new example.',

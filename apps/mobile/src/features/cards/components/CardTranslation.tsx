@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { KeyWords } from '@/components/KeyWords';
 import type { Card } from '@/domain/cards/card';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 
 import { useCardRequest } from '../hooks/useCardQueue';
 import { PartStatus } from './PartStatus';
+
+const LONGEST_IN_BOLD = 32;
 
 interface CardTranslationProps {
   card: Card;
@@ -36,11 +39,13 @@ export function CardTranslation({ card, isCentred }: CardTranslationProps): Reac
         </AppText>
       )}
       <AppText
-        variant={isWordByWord ? 'body' : 'section'}
+        variant={
+          isWordByWord ? 'body' : translation.length > LONGEST_IN_BOLD ? 'spoken' : 'section'
+        }
         tone={isWordByWord ? 'secondary' : 'primary'}
         className={alignment}
       >
-        {translation}
+        {isWordByWord ? <KeyWords text={translation} wordLang={card.lang} /> : translation}
       </AppText>
       {!isWordByWord && (
         <AppText variant="caption" tone="muted" className={alignment}>

@@ -10,6 +10,7 @@ import type { Segment } from '@/domain/sessions/session';
 import { colors } from '@/theme/colors';
 
 import { select, tapWord } from '../hooks/useSelection';
+import { openCard } from '../services/cardSheet';
 
 const styles = StyleSheet.create({
   selected: { backgroundColor: colors.primary.DEFAULT, color: colors.background },
@@ -46,7 +47,9 @@ export function LineWord({ segment, piece, selected }: LineWordProps): ReactElem
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => tapWord(segment, piece.word)}
+      onPress={() =>
+        piece.gold && !selected ? openCard(piece.gold.cardId) : tapWord(segment, piece.word)
+      }
       onLongPress={() => select(segment, piece.word)}
       className="max-w-full py-1 active:bg-primary-tint"
     >

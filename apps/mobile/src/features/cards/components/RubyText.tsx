@@ -6,7 +6,7 @@ import type { Card } from '@/domain/cards/card';
 import { type RubyPiece, rubyPieces } from '@/domain/cards/reading';
 import type { TextVariant } from '@/theme/typography';
 
-const LONGEST_AS_TITLE = { ja: 9, zh: 7, en: 18 };
+const LONGEST_AS_TITLE = { ja: 7, zh: 5, en: 14 };
 const LONGEST_AS_FIGURE = { ja: 20, zh: 16, en: 44 };
 /** A Latin word or one character, with the marks that may not start a row. */
 const UNBREAKABLE =
@@ -55,7 +55,10 @@ export function RubyText({
       {rubyPieces(phrase, ruby)
         .flatMap(breakable)
         .map(({ text, reading }, index) => (
-          <View key={index} className="max-w-full items-center">
+          <View
+            key={index}
+            className={`max-w-full items-center ${lang === 'zh' && reading ? 'min-w-10' : ''}`}
+          >
             {!!reading && (
               <AppText
                 testID="ruby"

@@ -31,9 +31,15 @@ function EdgeStepper({ segment, span, edge }: Selection & { edge: Edge }): React
   }
 
   return (
-    <View className="flex-1 flex-row items-center">
+    <View className="flex-1 flex-row items-center rounded-full bg-muted-tint">
       {arrow('back', edge === 'start' ? 'widen' : 'narrow')}
-      <AppText aria-hidden variant="caption" tone="muted" className="flex-1 text-center">
+      <AppText
+        aria-hidden
+        isBold
+        variant="caption"
+        numberOfLines={1}
+        className="flex-1 text-center"
+      >
         {cards.edges[edge].name}
       </AppText>
       {arrow('forward', edge === 'start' ? 'narrow' : 'widen')}
@@ -59,7 +65,7 @@ export function SelectionBar(): ReactElement | null {
       className="gap-2 rounded-t-2xl border-x border-t border-border bg-background px-4 py-3"
       style={shadows.large}
     >
-      <View className="flex-row gap-4">
+      <View className="flex-row gap-3">
         <EdgeStepper {...selection} edge="start" />
         <EdgeStepper {...selection} edge="end" />
       </View>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
+import { KeyWords } from '@/components/KeyWords';
 import { PANEL_CLASSES } from '@/components/Panel';
 import type { DeckRow } from '@/domain/ports/deckQueries';
 import type { CardState } from '@/domain/review/schedule';
@@ -23,7 +24,7 @@ const STATE_TONES: Record<CardState, Tone> = {
 export const DeckEntry = memo(function DeckEntry({ row }: { row: DeckRow }): ReactElement {
   const { cards, review, returns } = useCatalogue();
   const { id, phrase, lang, reading, translation, isWordByWord, state, returnCount } = row;
-  const meaning = isWordByWord ? cards.wordByWordShort(translation) : translation;
+  const meaning = isWordByWord ? cards.wordByWordShort + translation : translation;
   return (
     <Pressable
       role="button"
@@ -51,7 +52,14 @@ export const DeckEntry = memo(function DeckEntry({ row }: { row: DeckRow }): Rea
         </AppText>
         {!!translation && (
           <AppText variant="secondary" tone="muted" numberOfLines={2}>
-            {meaning}
+            {isWordByWord ? (
+              <>
+                {cards.wordByWordShort}
+                <KeyWords text={translation} wordLang={lang} />
+              </>
+            ) : (
+              translation
+            )}
           </AppText>
         )}
       </View>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { editedCard } from '@/domain/cards/edits';
-import { readingOf, rubyFromTyped, rubyPieces } from '@/domain/cards/reading';
+import { readingOf, rubyFromTokens, rubyFromTyped, rubyPieces } from '@/domain/cards/reading';
 import { aCard } from '@/tests/support/samples';
 
 test.each([
@@ -35,6 +35,18 @@ test('ruby never changes the phrase, and a kana reading is kept whole', () => {
     }),
     { seed: 13, numRuns: 500 },
   );
+});
+
+test('a line’s tokens give ruby for the words that they can read', () => {
+  const token = (start: number, end: number, reading: string) =>
+    ({ start, end, reading, lemma: '', pos: 'noun' }) as const;
+  const tokens = [token(0, 1, ''), token(1, 2, 'に'), token(2, 5, 'ねまわし')];
+  expect(rubyFromTokens('彁に根回し', 'ja', tokens)).toEqual([
+    { start: 2, end: 4, reading: 'ねまわ' },
+  ]);
+  expect(rubyFromTokens('彁钱', 'zh', [token(0, 1, '?'), token(1, 2, 'qián')])).toEqual([
+    { start: 1, end: 2, reading: 'qián' },
+  ]);
 });
 
 const misheard = aCard({

@@ -45,15 +45,16 @@ export function CardActions({ card }: { card: Card }): ReactElement {
         onPress={openShadowing}
       />
       <View className="flex-row flex-wrap gap-3">
-        <Button
-          isCompact
-          tone="plain"
-          icon="undo"
-          label={cards.reset.label}
-          isDisabled={card.state === 'new'}
-          className="grow"
-          onPress={() => setAsked('reset')}
-        />
+        {card.state !== 'new' && (
+          <Button
+            isCompact
+            tone="plain"
+            icon="undo"
+            label={cards.reset.label}
+            className="grow"
+            onPress={() => setAsked('reset')}
+          />
+        )}
         <Button
           isCompact
           tone="danger"

@@ -35,6 +35,7 @@ function Word({ text, reading, lang }: WordProps): ReactElement {
 }
 
 function Pieces({ pieces, lang }: Pick<DictionaryNotes, 'pieces'> & { lang: Lang }): ReactElement {
+  const longest = Math.max(...pieces.map(({ text }) => text.length));
   return (
     <View role="list" className="rounded-xl border border-border bg-background">
       {pieces.map(({ text, reading, meaning, grammar }, index) => (
@@ -43,7 +44,7 @@ function Pieces({ pieces, lang }: Pick<DictionaryNotes, 'pieces'> & { lang: Lang
           role="listitem"
           className={`flex-row items-center gap-3 px-3 py-2 ${index > 0 ? 'border-t border-border' : ''}`}
         >
-          <View className="min-w-[30%] max-w-[50%]">
+          <View className={longest > 3 ? 'w-[45%]' : 'w-1/4 min-w-16'}>
             <Word text={text} reading={reading} lang={lang} />
           </View>
           <View className="min-w-0 flex-1">
@@ -60,6 +61,7 @@ function Pieces({ pieces, lang }: Pick<DictionaryNotes, 'pieces'> & { lang: Lang
   );
 }
 
+/** The rest of the dictionary's entry, folded away. */
 function OtherSenses({ senses }: { senses: string[] }): ReactElement {
   const { cards } = useCatalogue();
   const [isOpen, setOpen] = useState(false);
@@ -89,7 +91,11 @@ function OtherSenses({ senses }: { senses: string[] }): ReactElement {
 function Notes({ card, notes }: { card: Card; notes: DictionaryNotes }): ReactElement {
   const { cards } = useCatalogue();
   const { headword, sense, otherSenses, pieces, literal, tone } = notes;
-  const gloss = card.gloss === sense ? '' : card.gloss;
+  // Each thing is said once. A gloss mostly lists the senses or the pieces that are shown anyway.
+  const isOneWord = !!sense && pieces.length === 1;
+  const isGlossCovered =
+    otherSenses.length > 0 || card.gloss === sense || (!headword && pieces.length > 0);
+  const gloss = isGlossCovered ? '' : card.gloss;
   if (!sense && !gloss && pieces.length === 0)
     return <AppText tone="muted">{cards.notInDictionary}</AppText>;
   return (
@@ -102,6 +108,11 @@ function Notes({ card, notes }: { card: Card; notes: DictionaryNotes }): ReactEl
       {!!sense && (
         <Labelled label={cards.senseHere}>
           <AppText>{sense}</AppText>
+          {isOneWord && !!pieces[0]?.grammar && (
+            <AppText variant="secondary" tone="secondary">
+              {pieces[0].grammar}
+            </AppText>
+          )}
         </Labelled>
       )}
       {!!literal && (
@@ -109,7 +120,7 @@ function Notes({ card, notes }: { card: Card; notes: DictionaryNotes }): ReactEl
           <AppText>{literal}</AppText>
         </Labelled>
       )}
-      {pieces.length > 0 && (
+      {pieces.length > 0 && !isOneWord && (
         <Labelled label={cards.builtFrom}>
           <Pieces pieces={pieces} lang={card.lang} />
         </Labelled>
