@@ -14,13 +14,19 @@ const HEADER_BYTES = 4096;
 
 /** Reads the database's bytes as base64, after replacing them with those at `sourceUrl` if given. */
 async function inBrowser([headerBytes, sourceUrl]: [number, string?]): Promise<string> {
-  async function find(folder): Promise<FileSystemFileHandle | undefined> {
+  async function find(
+    folder: FileSystemDirectoryHandle,
+  ): Promise<FileSystemFileHandle | undefined> {
     for await (const entry of folder.values()) {
       if (entry.kind === 'directory') {
-        const found = await find(entry);
+        const found = await find(entry as FileSystemDirectoryHandle);
         if (found) return found;
-      } else if ((await (await entry.getFile()).slice(0, 512).text()).includes('study.db\0'))
-        return entry;
+      } else if (
+        (await (await (entry as FileSystemFileHandle).getFile()).slice(0, 512).text()).includes(
+          'study.db\0',
+        )
+      )
+        return entry as FileSystemFileHandle;
     }
   }
   const handle = (await find(await navigator.storage.getDirectory()))!;
@@ -29,7 +35,7 @@ async function inBrowser([headerBytes, sourceUrl]: [number, string?]): Promise<s
     const reader = new FileReader();
     reader.readAsDataURL(new Blob([await file.slice(headerBytes).arrayBuffer()]));
     await new Promise((resolve) => (reader.onloadend = resolve));
-    return (reader.result as string).split(',')[1];
+    return (reader.result as string).split(',')[1]!;
   }
   const parts = [
     await file.slice(0, headerBytes).arrayBuffer(),
