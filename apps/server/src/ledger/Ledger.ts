@@ -4,6 +4,7 @@ import type { Caller } from '../accounts/tokens';
 import type { Clock } from '../clock';
 import { lockAccount, lockDevice } from '../database/locks';
 import type { Bucket, Database } from '../database/tables';
+import { unflushedTransaction } from '../database/unflushedTransaction';
 import { Refusal } from '../refusal';
 import { postEntry } from './entries';
 import { expireMembership, isMemberAt } from './membership';
@@ -68,7 +69,7 @@ export class Ledger {
 
   /** Takes whole seconds: free ones first, then the membership's, then packs. */
   spend(caller: Caller, seconds: number, streamId: string): Promise<Spending> {
-    return this.database.transaction().execute(async (transaction) => {
+    return unflushedTransaction(this.database, async (transaction) => {
       const device = await lockDevice(transaction, caller.deviceId);
       const account = caller.accountId ? await lockAccount(transaction, caller.accountId) : null;
       const nowMs = this.clock.nowMs();
