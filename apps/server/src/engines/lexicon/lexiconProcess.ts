@@ -13,7 +13,6 @@ import { Wording } from './notes/Wording';
 import { Phrasebook } from './phrasebook/Phrasebook';
 import { Reader } from './Reader';
 import { Embedder } from './senses/Embedder';
-import { Equivalents } from './senses/Equivalents';
 import { suggestPhrase } from './suggest';
 
 export interface LexiconConfig {
@@ -34,11 +33,9 @@ export type LexiconMethods = {
 export async function load(config: LexiconConfig): Promise<LexiconMethods> {
   const meaning = await loadMeaning(config.meaningFiles);
   const dictionary = new Dictionary(config.dictionaryPath);
-  const phrasebook = new Phrasebook();
-  const reader = new Reader(loadLanguages(dictionary, new Vocabulary(dictionary, phrasebook)));
-  const embedder = new Embedder(meaning);
-  const wording = new Wording(dictionary, new Equivalents(dictionary, phrasebook, embedder));
-  const tools = { embedder, wording };
+  const vocabulary = new Vocabulary(dictionary, new Phrasebook());
+  const reader = new Reader(loadLanguages(dictionary, vocabulary));
+  const wording = new Wording(dictionary, new Embedder(meaning));
   return {
     embed: (texts) => meaning.embed(texts),
     async analyse({ text, lang }) {
@@ -46,8 +43,8 @@ export async function load(config: LexiconConfig): Promise<LexiconMethods> {
       return { tokens: line.words.map(toToken), suggested: suggestPhrase(line, terms) };
     },
     keyWords: ({ text, lang, readerLang }) =>
-      keyWords(reader.readLine(text, lang), readerLang, tools),
+      keyWords(reader.readLine(text, lang), readerLang, wording),
     lookUp: async (request) => lookUp(reader.readPhrase(request)),
-    describe: (request) => describe(reader.readPhrase(request), request.nativeLang, tools),
+    describe: (request) => describe(reader.readPhrase(request), request.nativeLang, wording),
   };
 }

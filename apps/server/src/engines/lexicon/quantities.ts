@@ -1,11 +1,12 @@
-import { type Lang, LANGS } from '@lts/protocol';
+import type { Lang } from '@lts/protocol';
 
 import type { Entry } from './dictionary/entry';
-import { joined, type Word } from './languages/word';
+import type { Word } from './languages/word';
 import { readTable } from './tsv';
 
 const MAX_NUMBER_WORDS = 12;
 const MAX_UNIT_WORDS = 2;
+const FIRST_CALENDAR_YEAR = 200;
 const NUMERAL = /\d+(?:[.,:]\d+)*%?|[a-z]+|./gu;
 
 const ENGLISH_UNITS =
@@ -51,6 +52,22 @@ function inDigits(numerals: string[]): string | undefined {
   return String(Math.round(groups.reduce((a, b) => a + b, 0)));
 }
 
+function withUnit(digits: string, spellings: string, reader: Lang): string {
+  const [unit = '_'] = spellings.split('/');
+  const value = Number(digits);
+  if (unit === 'month _' && value >= 1 && value <= 12) {
+    return new Date(2000, value - 1).toLocaleString(reader, { month: 'long' });
+  }
+  if (value === 1) return unit.replace('people', 'person').replace(/s\b/, '').replace('_', '1');
+  const isLargeAndRound = value >= 1e4 && value % 1000 === 0;
+  const compact = {
+    notation: 'compact',
+    compactDisplay: 'long',
+    maximumFractionDigits: 6,
+  } as const;
+  return unit.replace('_', isLargeAndRound ? value.toLocaleString(reader, compact) : digits);
+}
+
 function entryFor(run: Word[], lang: Lang): Entry | undefined {
   const text = run.map((word) => word.text.toLowerCase()).join(lang === 'en' ? ' ' : '');
   const pieces = (text.match(NUMERAL) ?? []).filter((piece) => /[^ -]/.test(piece));
@@ -59,18 +76,17 @@ function entryFor(run: Word[], lang: Lang): Entry | undefined {
   const count = [...pieces, ''].findIndex((piece) => !isNumeral(piece));
   const digits = count > 0 ? inDigits(pieces.slice(0, count)) : undefined;
   const suffix = pieces.slice(count).join('');
-  const unit = UNITS.find((row) => row[lang].split('/').includes(`_${suffix}`));
+  const units = UNITS.filter((row) => row[lang].split('/').includes(`_${suffix}`));
+  // 3年 is a length of time, and 2027年 a date.
+  const unit = Number(digits) < FIRST_CALENDAR_YEAR ? units.at(-1) : units[0];
   if (!digits || (suffix && !unit)) return undefined;
-  const [ja, en, zh] = LANGS.map((reader) => [
-    (unit?.[reader].split('/')[0] ?? '_').replace('_', digits),
-  ]);
-  const singular = digits === '1' ? [en![0]!.replace('people', 'person').replace(/s\b/, '')] : en!;
-  const equivalents = { ja: ja!, en: singular, zh: zh! };
+  const said = (reader: Lang): string[] => [withUnit(digits, unit?.[reader] ?? '_', reader)];
+  const equivalents = { ja: said('ja'), en: said('en'), zh: said('zh') };
   return {
-    headword: lang === 'en' ? text : joined(run),
+    headword: text.replaceAll(' - ', '-'),
     reading: '',
     commonness: 1,
-    senses: [{ glosses: singular, pos: ['number'], usage: [], equivalents }],
+    senses: [{ glosses: equivalents.en, pos: ['number'], usage: [], equivalents }],
   };
 }
 

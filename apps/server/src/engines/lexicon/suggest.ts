@@ -24,6 +24,7 @@ export function worthOf(term: Term): number {
   const { entries, words } = term.part;
   const [entry] = entries;
   if (!entry) return -1;
+  if (entry.senses.every(({ pos }) => pos.includes('name'))) return -0.5;
   const [sense] = entry.senses;
   const isEveryday = sense!.equivalents && !sense!.isSetPhrase;
   const isLoanword = /^[ァ-ー]+$/.test(entry.headword);

@@ -22,7 +22,7 @@ export class Vocabulary {
   find(lang: Lang, spelling: string): Entry[] {
     const entries = this.dictionary.find(lang, spelling);
     const [main] = entries;
-    const direct = this.phrasebook.sensesOf(lang, spelling);
+    const direct = this.phrasebook.sensesOf(lang, spelling.toLowerCase());
     const own = direct.length > 0 ? direct : this.phrasebook.sensesOf(lang, main?.headword ?? '');
     if (own.length === 0) return entries;
     if (!main) {
@@ -38,6 +38,7 @@ export class Vocabulary {
       );
       const leading = added.map((sense, at) => ({
         ...sense,
+        pos: [...new Set([...sense.pos, ...(twins[at]?.pos ?? [])])],
         usage: [...new Set([...sense.usage, ...(twins[at]?.usage ?? []).filter(isTone)])],
       }));
       return { ...entry, senses: [...leading, ...entry.senses.filter((s) => !twins.includes(s))] };

@@ -1,126 +1,127 @@
 import type { DictionaryNotes, Lang, TranslateResponse } from '@lts/protocol';
 
-import { isIdiom, type Usage } from '../dictionary/entry';
+import { isIdiom } from '../dictionary/entry';
+import { openUp } from '../openUp';
+import { isTerm } from '../parts';
 import type { Passage } from '../Reader';
-import { rankSenses } from '../senses/chooseSense';
-import type { Reading } from '../senses/likelySenses';
 import type { Term } from '../terms';
-import { isQuestion, keyWords, type Tools } from './keyWords';
-import { LIST_SEPARATOR, NEUTRAL_TONE, NOT_LISTED, QUESTION, TONES } from './labels';
+import { isQuestion, keyWords } from './keyWords';
+import { IN_ENGLISH, LIST_SEPARATOR, NEUTRAL_TONE, NOT_LISTED, QUESTION, TONES } from './labels';
 import { numbered } from './lookUp';
-import { openUp, piecesOf, readingOf } from './pieces';
+import { type Piece, piecesOf, readingOf } from './pieces';
+import { englishWords, type WordedSense, type Wording } from './Wording';
 
 const MAX_SENSES = 5;
 
-type Pieces = DictionaryNotes['pieces'];
-
-function toneOf({ parts }: Passage, usages: Usage[], readerLang: Lang): string[] {
-  const all = [...usages, ...parts.flatMap(({ grammar }) => grammar?.tone ?? [])];
+function toneOf({ parts }: Passage, meant: WordedSense | undefined, readerLang: Lang): string[] {
+  const all = [
+    ...(meant?.sense.usage ?? []),
+    ...parts.flatMap(({ grammar }) => grammar?.tone ?? []),
+  ];
   // A polite ending sets the tone of the whole, whatever is shortened before it.
   const kept = all.filter((usage) => usage !== 'casual' || !all.includes('polite'));
   const tones = [...new Set(kept)].flatMap((usage) => TONES[usage]?.[readerLang] ?? []);
   return tones.length > 0 ? tones : [NEUTRAL_TONE[readerLang]];
 }
 
-function literalOf({ entry, sense }: Reading, pieces: Pieces, readerLang: Lang): string {
+function literalOf({ entry, sense }: WordedSense, pieces: Piece[], readerLang: Lang): string {
   if (entry.literal && readerLang === 'en') return entry.literal;
   const isFigurative = entry.literal !== undefined || isIdiom({ ...entry, senses: [sense] });
-  const meanings = pieces.map(({ meaning }) => meaning.split(LIST_SEPARATOR[readerLang])[0]);
-  return isFigurative && pieces.length > 1 ? meanings.filter(Boolean).join(' + ') : '';
-}
-
-/** The senses that can be said in the reader's language, without repeating a word. */
-async function wordSenses(
-  term: Term,
-  { line }: Passage,
-  readerLang: Lang,
-  { embedder, wording }: Tools,
-): Promise<{ reading: Reading; words: string[] }[]> {
-  const ranked = await rankSenses(term, line, embedder);
-  const defined = ranked.filter(({ sense }) => sense.definition || sense.isSetPhrase);
-  const isOwnEnglish = line.lang === 'en' && readerLang === 'en' && defined.length > 0;
-  const senses: { reading: Reading; words: string[] }[] = [];
-  for (const reading of (isOwnEnglish ? defined : ranked).slice(0, MAX_SENSES)) {
-    const words = await wording.wordsFor(reading, term, { lang: line.lang, readerLang });
-    if (words.length === 0 && senses.length === 0) return [];
-    const isNew = words.length > 0 && !senses.some((sense) => sense.words.includes(words[0]!));
-    if (isNew) senses.push({ reading, words });
-  }
-  return senses;
-}
-
-async function describeHeadword(
-  term: Term,
-  passage: Passage,
-  readerLang: Lang,
-  tools: Tools,
-): Promise<TranslateResponse | undefined> {
-  const senses = await wordSenses(term, passage, readerLang, tools);
-  if (!senses[0]) return undefined;
-  const { reading, words } = senses[0];
-  const separator = LIST_SEPARATOR[readerLang];
-  const [sense = '', ...otherSenses] = senses.map((each) => each.words.join(separator));
-  const pieces = await piecesOf(openUp(passage, term), readerLang, tools);
-  const inflected = words.map((word) => tools.wording.inflected(word, term, readerLang));
-  const question = isQuestion(passage) ? ` ${QUESTION[readerLang]}` : '';
-  const { headword, reading: sound } = reading.entry;
-  return {
-    text: [...new Set(inflected)].slice(0, 2).join(separator) + question,
-    by: 'dictionary',
-    isWordByWord: false,
-    gloss: numbered([sense, ...otherSenses]),
-    notes: {
-      headword: { text: headword, reading: sound || readingOf(term.part, passage.line.lang) },
-      sense,
-      otherSenses,
-      pieces,
-      literal: literalOf(reading, pieces, readerLang),
-      tone: toneOf(passage, reading.sense.usage, readerLang),
-    },
-  };
-}
-
-async function describeWordByWord(
-  passage: Passage,
-  readerLang: Lang,
-  tools: Tools,
-): Promise<TranslateResponse> {
-  const pieces = await piecesOf(passage, readerLang, tools);
-  const listed = (items: Pieces, say: (piece: Pieces[number]) => string): string =>
-    items.map((piece) => `${piece.text}: ${say(piece)}`).join(' · ');
-  const grammar = passage.parts.some((part) => part.grammar);
-  const everyPiece = listed(
-    pieces,
-    (piece) => piece.meaning || (grammar ? piece.grammar : NOT_LISTED[readerLang]),
+  const meanings = pieces.flatMap(
+    ({ meaning }) => meaning.split(LIST_SEPARATOR[readerLang])[0] || [],
   );
-  const words = await keyWords(passage, readerLang, tools);
+  return isFigurative && meanings.length > 1 ? meanings.join(' + ') : '';
+}
+
+/** Each later sense that has words of its own. */
+function otherSenses([meant, ...others]: WordedSense[], readerLang: Lang): string[] {
+  const shown = new Set(meant?.words);
+  return others.flatMap(({ words }) => {
+    const isNew = words.length > 0 && !shown.has(words[0]!);
+    const own = words.filter((word) => !shown.has(word));
+    if (isNew) own.forEach((word) => shown.add(word));
+    return isNew ? own.join(LIST_SEPARATOR[readerLang]) : [];
+  });
+}
+
+/** Where the reader's dictionary has no word for the sense, the English one is better than none. */
+function senseOf(meant: WordedSense, readerLang: Lang): string {
+  if (meant.words.length > 0) return meant.words.join(LIST_SEPARATOR[readerLang]);
+  return IN_ENGLISH[readerLang] + englishWords(meant).join('; ');
+}
+
+async function wordByWord(
+  passage: Passage,
+  pieces: Piece[],
+  readerLang: Lang,
+  wording: Wording,
+): Promise<Pick<TranslateResponse, 'text' | 'gloss'>> {
+  const listed = (items: Piece[], say: (piece: Piece) => string): string =>
+    items.map((piece) => `${piece.text}: ${say(piece)}`).join(' · ');
+  const isAllGrammar = !passage.parts.some(isTerm);
+  const everyPiece = listed(pieces, (piece) =>
+    isAllGrammar ? piece.grammar : piece.meaning || NOT_LISTED[readerLang],
+  );
   const meaningful = pieces.filter((piece) => piece.meaning);
   return {
-    text: words.includes(': ') || pieces.length > 2 ? words || everyPiece : everyPiece,
-    by: 'dictionary',
-    isWordByWord: true,
+    text: (await keyWords(passage, readerLang, wording)) || everyPiece,
     gloss: listed(meaningful, (piece) => piece.meaning) || everyPiece,
-    notes: {
-      headword: null,
-      sense: '',
-      otherSenses: [],
-      pieces,
-      literal: '',
-      tone: toneOf(passage, [], readerLang),
-    },
   };
+}
+
+function translation(
+  words: string[],
+  term: Term,
+  passage: Passage,
+  readerLang: Lang,
+  wording: Wording,
+): string {
+  const inflected = new Set(words.map((word) => wording.inflected(word, term, readerLang)));
+  const question = isQuestion(passage) ? ` ${QUESTION[readerLang]}` : '';
+  return [...inflected].slice(0, 2).join(LIST_SEPARATOR[readerLang]) + question;
 }
 
 /** A phrase that is one dictionary entry gets its sense; any other, the meanings of its words. */
 export async function describe(
   passage: Passage,
   readerLang: Lang,
-  tools: Tools,
+  wording: Wording,
 ): Promise<TranslateResponse> {
-  const [term, second] = passage.terms;
-  if (!term || second) return describeWordByWord(passage, readerLang, tools);
-  return (
-    (await describeHeadword(term, passage, readerLang, tools)) ??
-    describeWordByWord(openUp(passage, term), readerLang, tools)
-  );
+  const term = passage.terms.length === 1 ? passage.terms[0] : undefined;
+  const senses = term ? await wording.sensesOf(term, passage.line, readerLang, MAX_SENSES) : [];
+  const [meant] = senses;
+  const opened = term ? openUp(passage, term) : passage;
+  const pieces = await piecesOf(opened, readerLang, wording);
+  const notes: DictionaryNotes = {
+    headword:
+      term && meant
+        ? {
+            text: meant.entry.headword,
+            reading: meant.entry.reading || readingOf(term.part, passage.line.lang),
+          }
+        : null,
+    sense: meant ? senseOf(meant, readerLang) : '',
+    otherSenses: otherSenses(senses, readerLang),
+    pieces,
+    literal: meant ? literalOf(meant, pieces, readerLang) : '',
+    tone: toneOf(passage, meant, readerLang),
+  };
+  if (!term || !meant?.words.length) {
+    const { text, gloss } = await wordByWord(opened, pieces, readerLang, wording);
+    const isBlank = meant && !pieces.some((piece) => piece.meaning);
+    return {
+      text: isBlank ? notes.sense : text,
+      by: 'dictionary',
+      isWordByWord: true,
+      gloss,
+      notes,
+    };
+  }
+  return {
+    text: translation(meant.words, term, passage, readerLang, wording),
+    by: 'dictionary',
+    isWordByWord: false,
+    gloss: numbered([notes.sense, ...notes.otherSenses]),
+    notes,
+  };
 }

@@ -2,8 +2,8 @@ import type { Lang } from '@lts/protocol';
 
 import type { Dictionary } from '../dictionary/Dictionary';
 import type { Effect } from '../languages/grammar';
+import { U_ROW } from '../languages/japanese/potential';
 
-const U_ROW = 'うくぐすつぬぶむる';
 const A_ROW = 'わかがさたなばまら';
 const IRREGULAR_NEGATIVES: [RegExp, string][] = [
   [/する$/, 'しない'],
@@ -30,7 +30,7 @@ const FRAMES: Partial<Record<Effect, Record<Lang, string>>> = {
   lets: { en: "let's _", ja: '_（勧誘）', zh: '_吧' },
   request: { en: 'please _', ja: '_（依頼）', zh: '请_' },
   cause: { en: 'make or let someone _', ja: '_（使役）', zh: '让人_' },
-  seems: { en: 'seems _', ja: '_（様子）', zh: '看起来_' },
+  seems: { en: '_ (it seems)', ja: '_（様子）', zh: '看起来_' },
   too: { en: '_ (too much)', ja: '_（過度）', zh: '过于_' },
   easy: { en: 'easy to _', ja: '_（容易）', zh: '容易_' },
   hard: { en: 'hard to _', ja: '_（困難）', zh: '难以_' },
@@ -38,6 +38,7 @@ const FRAMES: Partial<Record<Effect, Record<Lang, string>>> = {
 
 const TIDYING: [RegExp, string][] = [
   [/^(did )?not can /, 'cannot '],
+
   [/^not (?=want to|have to|try to)/, 'do not '],
   [/^(?:did )?not be /, 'not '],
   [/^[不没](?:有|存在)/, '没有'],

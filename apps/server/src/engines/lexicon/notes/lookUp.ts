@@ -4,7 +4,7 @@ import type { Word } from '../languages/word';
 import type { Passage } from '../Reader';
 import { rubyOf } from '../ruby';
 import { likelySenses } from '../senses/likelySenses';
-import { englishWords } from './Wording';
+import { englishWords, withDefinitions } from './Wording';
 
 const MAX_SENSES = 3;
 
@@ -21,9 +21,9 @@ export function numbered(senses: string[]): string {
 function glossOf({ line, terms }: Passage): string {
   const glosses = terms.flatMap((term) => {
     const readings = likelySenses(term, line.lang);
-    const defined = readings.filter(({ sense }) => sense.definition || sense.isSetPhrase);
-    const senses = (line.lang === 'en' && defined.length > 0 ? defined : readings).map((reading) =>
-      englishWords(reading, line.lang).join('; '),
+
+    const senses = (line.lang === 'en' ? withDefinitions(readings) : readings).map((reading) =>
+      englishWords(reading).join('; '),
     );
     if (senses.length === 0) return [];
     return terms.length === 1 ? numbered(senses) : `${readings[0]!.entry.headword}: ${senses[0]}`;

@@ -1,7 +1,7 @@
 import { type Lang, LANGS, type PartOfSpeech } from '@lts/protocol';
 
 import type { Sense, Usage } from '../dictionary/entry';
-import { glossKey, withoutAsides } from '../dictionary/glossKey';
+import { withoutAsides } from '../dictionary/glossKey';
 import { readTable } from '../tsv';
 
 type Row = Record<Lang | 'pos' | 'usage' | 'phrase', string>;
@@ -26,34 +26,27 @@ function toSense(row: Row): Sense {
  */
 export class Phrasebook {
   private readonly senses = new Map<string, Sense[]>();
-  private readonly everyday = new Map<string, Sense[]>();
 
   constructor() {
-    const add = (index: Map<string, Sense[]>, key: string, sense: Sense): void =>
-      void index.set(key, [...(index.get(key) ?? []), sense]);
+    const add = (key: string, sense: Sense): void =>
+      void this.senses.set(key, [...(this.senses.get(key) ?? []), sense]);
     for (const lang of LANGS) {
       for (const row of readRows(`${lang}Phrases`)) {
         const sense = { ...toSense(row), isSetPhrase: true };
-        for (const phrase of row.phrase.split('/')) add(this.senses, `${lang} ${phrase}`, sense);
+        for (const phrase of row.phrase.split('/')) add(`${lang} ${phrase}`, sense);
       }
     }
     for (const sense of readRows('everydayWords').map(toSense)) {
-      for (const gloss of sense.glosses) add(this.everyday, glossKey(gloss), sense);
       for (const lang of LANGS) {
         // A pattern or a paraphrase is shown to readers, but is not met in speech.
         const words = sense.equivalents![lang].filter((word) => !/[（〜…]/.test(word));
         const spellings = new Set(words.map((word) => withoutAsides(word).toLowerCase()));
-        for (const spelling of spellings) add(this.senses, `${lang} ${spelling}`, sense);
+        for (const spelling of spellings) add(`${lang} ${spelling}`, sense);
       }
     }
   }
 
   sensesOf(lang: Lang, spelling: string): Sense[] {
     return this.senses.get(`${lang} ${spelling}`) ?? [];
-  }
-
-  /** The everyday words with this `glossKey`. */
-  glossedAs(key: string): Sense[] {
-    return this.everyday.get(key) ?? [];
   }
 }

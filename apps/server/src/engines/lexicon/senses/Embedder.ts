@@ -8,10 +8,16 @@ const REMEMBERED_WORDS = 8000;
 export class Embedder {
   private readonly remembered = new LRUCache<string, Float32Array>({ max: REMEMBERED_WORDS });
 
+  private readonly byLine = new WeakMap<object, Map<string, Float32Array>>();
+
   constructor(private readonly meaning: Meaning) {}
 
-  speech(texts: string[]): Promise<Float32Array[]> {
-    return this.meaning.embed(texts);
+  /** A stretch of a line. It is remembered only for as long as the line itself is held. */
+  async speech(text: string, line: object): Promise<Float32Array> {
+    const known = this.byLine.get(line) ?? new Map<string, Float32Array>();
+    this.byLine.set(line, known);
+    if (!known.has(text)) known.set(text, (await this.meaning.embed([text]))[0]!);
+    return known.get(text)!;
   }
 
   async dictionaryWords(texts: string[]): Promise<Float32Array[]> {

@@ -9,15 +9,20 @@ import { likelySenses, type Reading } from './likelySenses';
 
 const MAX_RIVALS = 6;
 /** A sense that starts further behind than this cannot catch up. */
-const MAX_HANDICAP = 3;
-const CONTEXT_WORDS = 7;
-export const WEIGHTS = { line: 3, added: 4 };
+const MAX_HANDICAP = 3.5;
+const CONTEXT_WORDS = 10;
+/** Fitted on model-labelled phrases. */
+const LIKE_LINE_WORTH = 10;
+const LIKE_WORD_WORTH = 3;
 
-/** The words around a span, as the text before it and the text after. */
-export function contextOf({ text, words }: Line, { start, end }: Span): [string, string] {
-  const before = words.filter((word) => word.end <= start).slice(-CONTEXT_WORDS);
-  const after = words.filter((word) => word.start >= end).slice(0, CONTEXT_WORDS);
-  return [text.slice(before[0]?.start ?? start, start), text.slice(end, after.at(-1)?.end ?? end)];
+/** The words around a span. Neighbours get the same stretch, so one embedding serves them all. */
+export function contextOf({ text, words }: Line, { start }: Span): string {
+  const stretch = Math.floor(words.findIndex((word) => word.end > start) / CONTEXT_WORDS);
+  const isShort = words.length <= 3 * CONTEXT_WORDS;
+  const around = isShort
+    ? words
+    : words.slice(Math.max(0, stretch - 1) * CONTEXT_WORDS, (stretch + 2) * CONTEXT_WORDS);
+  return text.slice(around[0]?.start, around.at(-1)?.end);
 }
 
 /** A sense in a few words, for the meaning model. */
@@ -38,18 +43,17 @@ export async function rankSenses(term: Term, line: Line, embedder: Embedder): Pr
     .slice(0, MAX_RIVALS)
     .filter((r) => r.score > likely[0]!.score - MAX_HANDICAP);
   if (rivals.length < 2) return likely;
-  const [before, after] = contextOf(line, term.part);
-  const said = line.text.slice(term.part.start, term.part.end);
-  const [whole, without] = await embedder.speech([before + said + after, `${before} ${after}`]);
-  const senses = await embedder.dictionaryWords(rivals.map(senseText));
-  const added = whole!.map((value, at) => value - without![at]!);
-  const length = Math.sqrt(similarity(added, added)) || 1;
+  const context = await embedder.speech(contextOf(line, term.part), line);
+  const [word, ...senses] = await embedder.dictionaryWords([
+    rivals[0]!.entry.headword,
+    ...rivals.map(senseText),
+  ]);
   const ranked = rivals.map((reading, at) => ({
     ...reading,
     score:
       reading.score +
-      WEIGHTS.line * similarity(whole!, senses[at]!) +
-      (WEIGHTS.added * similarity(added, senses[at]!)) / length,
+      LIKE_LINE_WORTH * similarity(context, senses[at]!) +
+      LIKE_WORD_WORTH * similarity(word!, senses[at]!),
   }));
   return [...ranked.sort((a, b) => b.score - a.score), ...likely.slice(rivals.length)];
 }

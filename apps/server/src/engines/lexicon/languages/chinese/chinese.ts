@@ -4,6 +4,7 @@ import type { Vocabulary } from '../../dictionary/Vocabulary';
 import { loadGrammar } from '../grammar';
 import type { Language } from '../language';
 import { joined, preferring, type Word } from '../word';
+import { isName, nameEntry } from './names';
 import { segment } from './segment';
 import { classify, splitChinese } from './splitChinese';
 
@@ -12,6 +13,7 @@ const ASPECT_MARKER = /^[了过着个]$/;
 
 function entriesOf(run: Word[], vocabulary: Vocabulary): Entry[] {
   const entries = vocabulary.find('zh', joined(run)).filter(({ senses }) => senses.length > 0);
+  if (entries.length === 0 && isName(run, vocabulary)) return [nameEntry(run)];
   if (run.length === 1) return preferring(entries, ({ reading }) => reading === run[0]!.reading);
   // A verb that is split by its aspect marker, as in 见过面.
   if (run.length === 3 && run[0]!.pos === 'verb' && ASPECT_MARKER.test(run[1]!.text)) {
@@ -26,7 +28,8 @@ function entriesOf(run: Word[], vocabulary: Vocabulary): Entry[] {
 
 function innerWords(word: Word, dictionary: Dictionary): Word[] {
   const syllables = word.reading.split(' ');
-  if (syllables.length < SHORTEST_COMPOUND || word.pos === 'name') return [];
+  const isCompound = syllables.length >= SHORTEST_COMPOUND || /^[不没]./.test(word.text);
+  if (!isCompound || word.pos === 'name') return [];
   if (word.text.length !== word.end - word.start || word.text.endsWith('儿')) return [];
   let end = word.start;
   return segment(word.text, dictionary, word.text).map((text) => {

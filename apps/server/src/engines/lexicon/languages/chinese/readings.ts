@@ -8,7 +8,7 @@ const USUALLY_NEUTRAL =
 
 const readingByRule = loadReadingRules(new URL('./readings.tsv', import.meta.url));
 
-function withoutTones(pinyin: string): string {
+export function withoutTones(pinyin: string): string {
   return pinyin.normalize('NFD').replace(/[\u0300\u0301\u0304\u030c]/g, '');
 }
 

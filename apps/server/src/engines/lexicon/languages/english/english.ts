@@ -37,20 +37,25 @@ function spellingsOf(words: Word[]): string[] {
   ].map((spelling) => spelling.join(' '));
 }
 
-/** WordNet lists many rows of small words that are seldom meant as one: "do it", "be on". */
+/** WordNet lists many rows of small words that are seldom meant as one: "do it", "and how". */
 function isMeantAsOne({ senses }: Entry, words: Word[], next?: Word): boolean {
   const [first, last] = [words[0]!, words.at(-1)!];
   const isAttested = senses.some((sense) => sense.uses);
-  if (last.lemma === 'to' && (last.pos === 'particle' || first.lemma === 'go')) return false;
-  if (!senses.some((sense) => sense.pos.includes('verb'))) {
-    const content = words.filter((word) => CONTENT.includes(word.pos)).length;
-    const isNoun = senses.every((sense) => ['noun', 'name'].includes(sense.pos[0]!));
-    return isNoun ? content > 1 && first.pos !== 'verb' : content > 0 && last.pos !== 'determiner';
+  const content = words.filter((word) => CONTENT.includes(word.pos)).length;
+  if (['conjunction', 'number'].includes(first.pos) || /^(?:to|the|an?)$/.test(last.lemma))
+    return false;
+  if (senses.every((sense) => ['noun', 'name'].includes(sense.pos[0]!))) {
+    return content > 1 && first.pos !== 'verb';
   }
-  if (first.lemma === 'be' || last.pos === 'pronoun') return false;
-  const opensPlace =
-    /^(?:in|on|at|by|with|for|to)$/.test(last.lemma) && next?.pos !== 'punctuation';
-  return isAttested || !opensPlace || !next;
+  if (!senses.some((sense) => sense.pos.includes('verb'))) {
+    return (
+      content > 0 && (isAttested || content > 1 || words.length > 2 || first.pos === 'preposition')
+    );
+  }
+  if (/^(?:be|do|have)$/.test(first.lemma) || last.pos === 'pronoun') return false;
+  // In "live in Paris" the small word belongs to what follows.
+  const hasObject = next !== undefined && next.pos !== 'punctuation';
+  return !(hasObject && /^(?:in|on|at|by|with|for)$/.test(last.lemma));
 }
 
 function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary): Entry[] {
@@ -59,7 +64,7 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
     const [{ lemma, detail, pos }] = run as [Word];
     const entries = vocabulary.find('en', lemma);
     // WordNet has no small words, only things that are spelled like them: "it", "who", "us".
-    if (!CONTENT.includes(pos)) {
+    if (!CONTENT.includes(pos) || lemma.length === 1) {
       const known = entries.filter(isFromPhrasebook);
       return known.length > 0 || pos !== 'preposition' ? known : entries;
     }
@@ -67,6 +72,9 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
     return [...asSaid.filter((entry) => pos !== 'verb' || isFromPhrasebook(entry)), ...entries];
   }
   if (words.length < 2 || run[0]!.text === '-' || run.at(-1)!.text === '-') return [];
+  // "You know" is a filler, unless it goes on to say what is known.
+  const hasObject = /^(?:wh.*|how|if|that|the|an?)$/.test(next?.lemma ?? '');
+  if (words.length === 2 && words[0]!.pos === 'pronoun' && hasObject) return [];
   const solid = run.length > words.length ? [words.map((word) => word.detail).join('')] : [];
   return [...new Set([...spellingsOf(words), ...solid])]
     .flatMap((spelling) => vocabulary.find('en', spelling))

@@ -20,6 +20,7 @@ const CONTRACTIONS = new Map(
     gonna: 'will',
     wanna: 'want',
     gotta: 'must',
+    cause: 'because',
   }),
 );
 
@@ -35,6 +36,7 @@ const ENDINGS: [RegExp, string][] = [
 function inFull(words: string[], at: number): string {
   const [previous = '', word = '', next] = [at - 1, at, at + 1].map((i) => words[i]?.toLowerCase());
   if (word === "'s") return previous === 'let' ? 'us' : TAKES_IS.test(previous) ? 'is' : 'of';
+  if (word === 'cause' && previous !== "'") return words[at]!;
   return (next === "n't" ? BEFORE_NOT : CONTRACTIONS).get(word) ?? words[at]!;
 }
 
@@ -44,9 +46,24 @@ function lemmaOf(word: string, { pos, lemma }: Tagged, dictionary: Dictionary): 
   // The tagger turns "could" into "can" and "best" into "good", which are other words to a learner.
   if (pos === 'auxiliary') return lemma && /^(?:be|have|do)$/.test(lemma) ? lemma : word;
   if (/^(?:better|best|worse|worst|more|most|less|least)$/.test(word)) return word;
+  if (/^(?:analy|cri|the|hypothe|diagno)ses$/.test(word)) return word.replace(/es$/, 'is');
   if (lemma && isListed(lemma)) return lemma;
   if (isListed(word)) return word;
   return ENDINGS.map(([ending, base]) => word.replace(ending, base)).find(isListed) ?? word;
+}
+
+/** "Well", "right" and "so" at the head of a sentence steer the talk, whatever the tagger says. */
+function openerAt(words: string[], at: number): PartOfSpeech | undefined {
+  const [previous = '.', word = '', next = '.'] = [at - 1, at, at + 1].map((i) =>
+    words[i]?.toLowerCase(),
+  );
+  if (hasLetterOrDigit(previous) && !FILLER.test(previous)) return undefined;
+  if (word === 'so' && !/^(?:far|much|many|long)$/.test(next)) return 'conjunction';
+  if (word === 'no' && /^(?:i|it|we|you|they|that|no|but|not)$/.test(next)) return 'interjection';
+  const isPause = !hasLetterOrDigit(next) || FILLER.test(next);
+  return (word === 'well' && next !== 'done') || (/^(?:right|like|no)$/.test(word) && isPause)
+    ? 'interjection'
+    : undefined;
 }
 
 function partOfSpeech(word: string, full: string, tagged: Tagged): PartOfSpeech {
@@ -63,7 +80,7 @@ export function loadEnglishSplitter(dictionary: Dictionary): (text: string) => P
     return tag(fullForms).map((tagged, at) => {
       const word = words[at]!.toLowerCase();
       const full = fullForms[at]!.toLowerCase();
-      const pos = partOfSpeech(word, full, tagged);
+      const pos = openerAt(words, at) ?? partOfSpeech(word, full, tagged);
       const isOwnLemma = /^(?:gonna|gotta)$/.test(word) || (word === "'s" && pos === 'particle');
       const lemma = isOwnLemma ? word : lemmaOf(full, { ...tagged, pos }, dictionary);
       return { text: words[at]!, base: lemma, lemma, reading: '', pos, detail: full };

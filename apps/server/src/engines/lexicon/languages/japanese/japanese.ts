@@ -6,11 +6,10 @@ import type { Language } from '../language';
 import { joined, preferring, type Word } from '../word';
 import { inKanji } from './counters';
 import { hasKanji } from './kana';
+import { plainVerbOf } from './potential';
 import { baseReading, loadJapaneseSplitter } from './splitJapanese';
 
 const GRAMMATICAL = ['particle', 'auxiliary', 'suffix'];
-const E_ROW = 'えけげせてねべめれ';
-const U_ROW = 'うくぐすつぬぶむる';
 
 const POTENTIAL: GrammarPoint = {
   name: { en: 'potential form: "can"', ja: '可能形', zh: '可能形：能' },
@@ -25,18 +24,6 @@ function isWrittenSo(entry: Entry, spelling: string): boolean {
     entry.headword === spelling ||
     entry.senses.some((sense) => sense.usage.includes('kana') || sense.isSetPhrase)
   );
-}
-
-/** 行く for 行ける, which the dictionary lists as a word only in other senses. */
-function plainVerbOf(word: Word, dictionary: Dictionary): string | undefined {
-  const row = E_ROW.indexOf(word.base.at(-2) ?? '-');
-  if (word.pos !== 'verb' || !word.detail.includes('一段') || row < 0) return undefined;
-  const plain = word.base.slice(0, -2) + U_ROW[row];
-  const isOwnWord = dictionary
-    .find('ja', word.base)
-    .some((entry) => isCommon(entry) && !/able to|^can /.test(entry.senses[0]!.glosses.join()));
-  const isVerb = dictionary.find('ja', plain).some((entry) => entry.wordClass?.startsWith('v5'));
-  return isVerb && (!isOwnWord || word.base === '行ける') ? plain : undefined;
 }
 
 function wordEntries(word: Word, dictionary: Dictionary, vocabulary: Vocabulary): Entry[] {

@@ -36,6 +36,7 @@ const PARTS_OF_SPEECH: [RegExp, PartOfSpeech][] = [
 function partOfSpeech(text: string, detail: string): PartOfSpeech {
   if (!hasLetterOrDigit(text)) return 'punctuation';
   if (/^\d+$/.test(text)) return 'number';
+  if (/^[ーっぁぃぅぇぉ]+$/.test(text)) return 'particle';
   if (/^(?:の|ん)$/.test(text) && detail.startsWith('名詞,非自立')) return 'particle';
   return PARTS_OF_SPEECH.find(([classes]) => classes.test(detail))?.[1] ?? 'noun';
 }
@@ -54,9 +55,16 @@ function toPiece(morpheme: Morpheme): Piece {
   return { text, base, lemma: base, reading: toHiragana(sound), pos, detail };
 }
 
+/** IPADIC often takes いい, "good", for a form of 言う, which only an ending after it would show. */
+function withGoodAsAdjective(piece: Piece, at: number, pieces: Piece[]): Piece {
+  const isSaying = /^(?:ま[すしせ]|た[いかく]|ながら|そう)/.test(pieces[at + 1]?.text ?? '');
+  if (piece.text !== 'いい' || piece.pos !== 'verb' || isSaying) return piece;
+  return { ...piece, base: 'いい', lemma: 'いい', pos: 'adjective', detail: '形容詞,自立' };
+}
+
 export function loadMorphemeSplitter(): (text: string) => Piece[] {
   const builder = new lindera.TokenizerBuilder();
   builder.setDictionary('embedded://ipadic');
   const tokenizer = builder.build();
-  return (text) => (tokenizer.tokenize(text) as Morpheme[]).map(toPiece);
+  return (text) => (tokenizer.tokenize(text) as Morpheme[]).map(toPiece).map(withGoodAsAdjective);
 }

@@ -5,6 +5,7 @@ import { joined, mapInText, type Piece } from '../word';
 import { countedReading, inKanji, numberReading } from './counters';
 import { hasKanji, toHiragana } from './kana';
 import { loadMorphemeSplitter } from './morphemes';
+import { plainVerbOf } from './potential';
 
 const MAX_COMPOUND_PIECES = 3;
 const MAX_SPOKEN_DIGITS = 11;
@@ -94,6 +95,8 @@ function joinAll(pieces: Piece[], join: (at: number) => Piece[]): Piece[] {
 /** One spelling for each dictionary word, so that わかる and 分かる share a lemma. */
 function withLemma(piece: Piece, dictionary: Dictionary): Piece {
   if (!['noun', 'verb', 'adjective', 'adverb', 'interjection'].includes(piece.pos)) return piece;
+  const plain = plainVerbOf(piece, dictionary);
+  if (plain) return { ...piece, lemma: plain };
   const reading = baseReading(piece);
   const entries = dictionary.find('ja', piece.base).filter((entry) => entry.reading === reading);
   const found = entries.length > 0 ? entries : dictionary.find('ja', piece.base);

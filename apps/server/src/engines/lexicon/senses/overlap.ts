@@ -1,0 +1,33 @@
+import type { Lang } from '@lts/protocol';
+
+import type { Entry, Sense } from '../dictionary/entry';
+import { glossKey } from '../dictionary/glossKey';
+import type { Reading } from './likelySenses';
+
+const MAX_KEYS = 7;
+/** An English word's synonyms say less of it than a foreign word's later glosses do. */
+const SYNONYM_WEIGHT = 0.35;
+
+/** The English words through which a sense is carried over, each with its weight. */
+export type Keys = Map<string, number>;
+
+export function keysOf({ entry }: Reading, glosses: string[], lang: Lang): Keys {
+  const words = lang === 'en' ? [entry.headword, ...glosses] : glosses;
+  const keys = [...new Set(words.map(glossKey).filter(Boolean))].slice(0, MAX_KEYS);
+  const weightAt = (at: number): number => (lang === 'en' ? SYNONYM_WEIGHT : 0.8 / Math.sqrt(at));
+  return new Map(keys.map((key, at) => [key, at === 0 ? 1 : weightAt(at)]));
+}
+
+/** How well an entry's glosses agree with the keys. A gloss counts less the later it is listed. */
+export function overlapOf(entry: Entry, keys: Keys): { overlap: number; sense: Sense } {
+  const seen = new Set<string>();
+  const bySense = entry.senses.map((sense, senseAt) =>
+    sense.glosses.map(glossKey).reduce((sum, key, at) => {
+      const weight = seen.has(key) ? 0 : (keys.get(key) ?? 0);
+      seen.add(key);
+      return sum + weight / Math.sqrt((1 + senseAt) * (1 + at / 2));
+    }, 0),
+  );
+  const sense = entry.senses[bySense.indexOf(Math.max(...bySense))]!;
+  return { overlap: Math.sqrt(bySense.reduce((a, b) => a + b)), sense };
+}
