@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers';
+
 import type { ServerMessage, StartMessage } from '@lts/protocol';
 
 import type { ServerContext } from '../context';

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers';
+
 import type { StartMessage } from '@lts/protocol';
 import type { WebSocket } from 'ws';
 
