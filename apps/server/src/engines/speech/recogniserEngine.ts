@@ -3,6 +3,8 @@ import { SAMPLE_RATE_HZ } from '@lts/protocol';
 import type { CallContext } from '../process/messages';
 import { Transcriber } from './decoding/Transcriber';
 import type { WhisperFiles } from './ensureSpeechModels';
+import { HintFinder } from './hints/HintFinder';
+import { loadSounds } from './hints/sounds';
 import type { RecognitionJob } from './recogniser';
 import { Turns, type Urgency } from './Turns';
 import { Whisper } from './Whisper';
@@ -25,13 +27,14 @@ function windowSeconds({ samples, isPartial }: RecognitionJob): number {
 
 export async function load({ files, threads }: RecogniserConfig): Promise<RecogniserMethods> {
   const whisper = await Whisper.open(files, threads);
+  const hintFinder = new HintFinder(loadSounds());
   const turns = new Turns();
   return {
     async recognise(job, { signal, report }) {
       let urgency: Urgency = job.isPartial ? 'partial' : 'final';
       const gate = turns.gateFor(() => urgency, signal);
       const tree = await whisper.hear(job.samples, windowSeconds(job), gate);
-      const transcriber = new Transcriber(tree, whisper.vocabulary, job);
+      const transcriber = new Transcriber(tree, whisper.vocabulary, hintFinder, job);
       const heard = (await transcriber.findLanguageChange()) ?? (await transcriber.transcribe());
       report(heard);
       if (!job.wantsEnglish || 'changesAt' in heard || heard.lang === 'en') return null;

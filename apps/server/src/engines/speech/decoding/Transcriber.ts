@@ -1,26 +1,21 @@
-import { type Hint, type Lang, SAMPLE_RATE_HZ } from '@lts/protocol';
+import { type Lang, SAMPLE_RATE_HZ } from '@lts/protocol';
 
+import type { HintFinder } from '../hints/HintFinder';
+import { preferHints } from '../hints/preferHints';
 import type { LanguageChange, RecognitionJob, Transcript } from '../recogniser';
 import { SAMPLES_PER_FRAME } from '../Whisper';
-import { toSimplified, toTraditional } from './chineseScript';
-import { HintMatcher } from './HintMatcher';
+import { inScriptOf, toSimplified } from './chineseScript';
 import { evidenceOfChange, type LanguageOdds, likelyLanguages } from './languages';
-import { findReadings, type Reading, S, type Search, tokensOf } from './search';
+import { findReadings, type Reading, type Search } from './search';
 import { TokenNode, type TokenTree } from './TokenTree';
 import type { Vocabulary } from './Vocabulary';
 
-export const T = { trWidth: 3 };
+const BEAM_WIDTH = 3;
 /** In favour of the language of the line before. */
 const STAYING_BONUS = 0.5;
 /** More than anyone says, so that a loop comes to an end. */
 const TOKENS_PER_SECOND = 14;
 const SPARE_TOKENS = 10;
-
-function matcherFor(hints: Hint[], lang: Lang): HintMatcher {
-  const phrases = hints.filter((hint) => hint.lang === lang).map(({ text }) => text);
-  if (lang !== 'zh') return new HintMatcher(phrases, lang);
-  return new HintMatcher([...phrases.map(toSimplified), ...phrases.map(toTraditional)], lang);
-}
 
 /** Reads one encoded utterance: its language, its words, and its English. */
 export class Transcriber {
@@ -29,6 +24,7 @@ export class Transcriber {
   constructor(
     private readonly tree: TokenTree,
     private readonly vocabulary: Vocabulary,
+    private readonly hintFinder: HintFinder,
     private readonly job: RecognitionJob,
   ) {
     this.root = new TokenNode(vocabulary.instruction('startoftranscript'));
@@ -58,8 +54,7 @@ export class Transcriber {
       .slice(0, job.isPartial ? 1 : undefined)
       .map((lang): Search => ({
         ...this.search(lang, 'transcribe'),
-        width: job.isPartial ? 1 : S.width,
-        hints: matcherFor(job.hints, lang),
+        beamWidth: job.isPartial ? 1 : BEAM_WIDTH,
         draft: job.draft?.lang === lang ? job.draft.tokens : undefined,
       }));
     const readings = await findReadings(tree, vocabulary, searches);
@@ -69,16 +64,16 @@ export class Transcriber {
   }
 
   async translate(lang: Lang): Promise<string> {
-    const search = { ...this.search(lang, 'translate'), width: T.trWidth };
+    const search = { ...this.search(lang, 'translate'), beamWidth: 1 };
     const [reading] = await findReadings(this.tree, this.vocabulary, [search]);
-    return this.vocabulary.textOf(tokensOf(reading!, search));
+    return this.vocabulary.textOf(reading!.tokens).trim();
   }
 
   private oddsAt(start: TokenNode): LanguageOdds {
     return (lang) => start.logProbs![this.vocabulary.instruction(lang)]!;
   }
 
-  private search(lang: Lang, task: 'transcribe' | 'translate'): Omit<Search, 'width'> {
+  private search(lang: Lang, task: 'transcribe' | 'translate'): Omit<Search, 'beamWidth'> {
     const { vocabulary, job } = this;
     const prompt = [vocabulary.instruction(lang), vocabulary.instruction(task)];
     return {
@@ -89,15 +84,28 @@ export class Transcriber {
     };
   }
 
-  private transcriptOf(reading: Reading, search: Search): Transcript {
-    const tokens = tokensOf(reading, search);
-    const text = this.vocabulary.textOf(tokens);
+  private async transcriptOf({ tokens, logProb }: Reading, search: Search): Promise<Transcript> {
+    const text = (await this.withHints(this.vocabulary.textOf(tokens), search)).trim();
     return {
       lang: search.script,
       tokens,
       text: search.script === 'zh' ? toSimplified(text) : text,
-      confidence: reading.logProb / tokens.length,
+      confidence: logProb / tokens.length,
       noSpeech: Math.exp(this.root.logProbs![this.vocabulary.noSpeech]!),
     };
+  }
+
+  private withHints(text: string, { start, script: lang }: Search): Promise<string> {
+    const { tree, vocabulary, job, hintFinder } = this;
+    const phrases = job.hints.filter((hint) => hint.lang === lang).map((hint) => hint.text);
+    const alikes = hintFinder.soundAlikes(
+      text,
+      lang,
+      lang === 'zh' ? inScriptOf(text, phrases) : phrases,
+    );
+    return preferHints(text, alikes, {
+      tree,
+      nodeOf: (line) => start.follow(...vocabulary.tokensOf(line)),
+    });
   }
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { Tokenizer } from '@huggingface/tokenizers';
 import type { Lang } from '@lts/protocol';
 
 interface TokenizerFile {
@@ -31,11 +32,14 @@ export class Vocabulary {
   readonly endOfText: number;
   readonly noSpeech: number;
   readonly firstTimestamp: number;
+  private readonly tokenizer: Tokenizer;
   private readonly bytes: Uint8Array[] = [];
   private readonly instructions: Map<string, number>;
   private readonly writable: Record<Lang, Int32Array>;
 
   constructor(file: TokenizerFile) {
+    // Without its added tokens, so that no text can pass for an instruction.
+    this.tokenizer = new Tokenizer({ ...file, added_tokens: [], post_processor: null }, {});
     this.instructions = new Map(file.added_tokens.map(({ id, content }) => [content, id]));
     this.endOfText = this.instruction('endoftext');
     // These two go by several names, or by none, but always stand here.
@@ -71,13 +75,13 @@ export class Vocabulary {
     return this.writable[lang];
   }
 
-  bytesOf(token: number): Uint8Array {
-    return this.bytes[token] ?? new Uint8Array();
+  tokensOf(text: string): number[] {
+    return this.tokenizer.encode(text).ids;
   }
 
   /** A letter that was left unfinished is dropped. */
   textOf(tokens: number[]): string {
-    const bytes = Buffer.concat(tokens.map((token) => this.bytesOf(token)));
-    return bytes.toString().replaceAll('\uFFFD', '').trim();
+    const bytes = Buffer.concat(tokens.flatMap((token) => this.bytes[token] ?? []));
+    return bytes.toString().replaceAll('\uFFFD', '');
   }
 }

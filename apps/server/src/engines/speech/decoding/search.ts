@@ -1,10 +1,13 @@
 import type { Lang } from '@lts/protocol';
 
-import { type HintMatcher, type HintProgress, NO_PROGRESS } from './HintMatcher';
 import type { TokenNode, TokenTree } from './TokenTree';
 import type { Vocabulary } from './Vocabulary';
 
-export const S = { width: 3, margin: 2, endSlack: 25, perToken: 0 };
+/** A reading this far behind the best, in log-probability, is given up. */
+const BEAM_MARGIN = 2;
+/** A timestamp within half a second of the end of the speech ends the line. */
+const END_SLACK_FRAMES = 25;
+const MAX_GUESSED_TOKENS = 12;
 
 export interface Search {
   /** The prompt's last token. */
@@ -13,135 +16,118 @@ export interface Search {
   /** Where the speech ends. */
   lastFrame: number;
   maxTokens: number;
-  width: number;
-  hints?: HintMatcher;
-  /** An earlier reading of much the same audio. It saves time, and never changes the result. */
+  beamWidth: number;
+  /** An earlier reading of much the same audio. It saves runs, and has no say in the result. */
   draft?: number[];
 }
 
 export interface Reading {
   node: TokenNode;
+  /** All that follows the prompt. */
+  tokens: number[];
   logProb: number;
-  hints: HintProgress;
-  /** The last timestamp's frame. */
+  /** Of the latest timestamp. */
   frame: number;
   isEnded: boolean;
-}
-
-const DRAFT_CHUNK = 12;
-
-const scoreOf = (reading: Reading, start: TokenNode): number =>
-  reading.logProb +
-  (reading.isEnded ? reading.hints.kept : reading.hints.hoped) +
-  S.perToken * (reading.node.position - start.position);
-
-export function tokensOf({ node }: Reading, { start }: Search): number[] {
-  return node
-    .path()
-    .slice(start.position + 1)
-    .map(({ token }) => token);
 }
 
 /** Whisper spreads a timestamp over neighbouring frames, so they count as one choice. */
 function nextTimestamp(
   logProbs: Float32Array,
-  firstToken: number,
+  earliest: number,
 ): { token: number; logProb: number } {
-  let [token, total] = [firstToken, 0];
-  for (let at = firstToken; at < logProbs.length; at++) {
+  let [token, total] = [earliest, 0];
+  for (let at = earliest; at < logProbs.length; at++) {
     total += Math.exp(logProbs[at]!);
     if (logProbs[at]! > logProbs[token]!) token = at;
   }
   return { token, logProb: Math.log(total) };
 }
 
-function continuations(reading: Reading, search: Search, vocabulary: Vocabulary): Reading[] {
-  const { node, hints } = reading;
-  const { firstTimestamp, endOfText } = vocabulary;
-  const logProbs = node.logProbs!;
-  const follow = (token: number, logProb: number, changes: Partial<Reading>): Reading => ({
-    ...reading,
-    node: node.follow(token),
-    logProb: reading.logProb + logProb,
-    ...changes,
-  });
-  const ending = follow(endOfText, logProbs[endOfText]!, { isEnded: true });
-  const opensSegment =
-    node.token >= firstTimestamp && (node === search.start || node.parent!.token >= firstTimestamp);
-  const found = opensSegment ? [] : [ending];
-
-  if (!opensSegment) {
-    const { token, logProb } = nextTimestamp(logProbs, firstTimestamp + reading.frame);
-    const frame = token - firstTimestamp;
-    // In a trimmed window Whisper would go on, and say the line again.
-    const isEnded = frame >= search.lastFrame - S.endSlack;
-    found.push(follow(token, logProb, { frame, isEnded }));
-    if (node.token >= firstTimestamp) return found;
-  }
-
-  const tokens = vocabulary.tokensFor(search.script);
+function likelyTokens(logProbs: Float32Array, allowed: Int32Array, most: number): number[] {
   let best = -Infinity;
-  for (let at = 0; at < tokens.length; at++) best = Math.max(best, logProbs[tokens[at]!]!);
-  const least = best - S.margin - (search.hints?.maxBonus ?? 0);
-  for (let at = 0; at < tokens.length; at++) {
-    const token = tokens[at]!;
-    if (logProbs[token]! < least) continue;
-    const progress = search.hints?.advance(hints, vocabulary.bytesOf(token)) ?? hints;
-    if (logProbs[token]! + progress.hoped - hints.kept < best - S.margin) continue;
-    found.push(follow(token, logProbs[token]!, { hints: progress }));
+  let likely: number[] = [];
+  for (let at = 0; at < allowed.length; at++) {
+    const logProb = logProbs[allowed[at]!]!;
+    if (logProb < best - BEAM_MARGIN) continue;
+    best = Math.max(best, logProb);
+    likely.push(allowed[at]!);
   }
-  return found;
+  likely = likely.filter((token) => logProbs[token]! >= best - BEAM_MARGIN);
+  return likely.sort((a, b) => logProbs[b]! - logProbs[a]!).slice(0, most);
+}
+
+/** A line is one or more segments, each of text between two timestamps. */
+function continuations(reading: Reading, search: Search, vocabulary: Vocabulary): Reading[] {
+  const { firstTimestamp, endOfText } = vocabulary;
+  const logProbs = reading.node.logProbs!;
+  const follow = (token: number, logProb = logProbs[token]!): Reading => {
+    const frame = Math.max(reading.frame, token - firstTimestamp);
+    const isAtEnd = token >= firstTimestamp && frame >= search.lastFrame - END_SLACK_FRAMES;
+    return {
+      node: reading.node.follow(token),
+      tokens: [...reading.tokens, token],
+      logProb: reading.logProb + logProb,
+      frame,
+      // In a trimmed window Whisper would go on, and say the line again.
+      isEnded: token === endOfText || isAtEnd,
+    };
+  };
+  const words = (): Reading[] =>
+    likelyTokens(logProbs, vocabulary.tokensFor(search.script), search.beamWidth).map((token) =>
+      follow(token),
+    );
+  const [isAfterTimestamp, isAfterTwo] = [-1, -2].map(
+    (at) => (reading.tokens.at(at) ?? 0) >= firstTimestamp,
+  );
+  if (reading.tokens.length === 0 || (isAfterTimestamp && isAfterTwo)) return words();
+
+  const { token, logProb } = nextTimestamp(logProbs, firstTimestamp + reading.frame);
+  return [follow(endOfText), follow(token, logProb), ...(isAfterTimestamp ? [] : words())];
 }
 
 /** Where the draft holds a reading's last two tokens, what follows there probably follows again. */
-function guessAhead(node: TokenNode, { draft = [], start }: Search): TokenNode {
+function guessAhead({ node, tokens }: Reading, draft: number[] = []): TokenNode {
   const at = draft.findIndex(
-    (token, index) =>
-      token === node.token && (draft[index - 1] ?? start.token) === node.parent!.token,
+    (token, index) => token === tokens.at(-1) && draft[index - 1] === tokens.at(-2),
   );
-  if (at < 0 && node !== start) return node;
-  const from = node === start ? 0 : at + 1;
-  return node.follow(...draft.slice(from, from + DRAFT_CHUNK));
+  if (at < 0 && tokens.length > 0) return node;
+  return node.follow(...draft.slice(at + 1, at + 1 + MAX_GUESSED_TOKENS));
+}
+
+function advance(beam: Reading[], search: Search, vocabulary: Vocabulary): Reading[] {
+  const ranked = beam
+    .flatMap((reading) => (reading.isEnded ? reading : continuations(reading, search, vocabulary)))
+    .sort((a, b) => b.logProb - a.logProb);
+  return ranked
+    .slice(0, search.beamWidth)
+    .filter(({ logProb }) => logProb >= ranked[0]!.logProb - BEAM_MARGIN);
 }
 
 /**
- * Finds the likeliest reading for each search. The beam holds only readings close to the best, so
- * clear speech costs no more than a greedy search.
+ * Finds the likeliest reading for each search, all in the same runs. A beam holds only readings
+ * close to its best, so clear speech costs no more than a greedy search.
  */
 export async function findReadings(
-  tree: TokenTree,
+  tree: Pick<TokenTree, 'evaluate'>,
   vocabulary: Vocabulary,
   searches: Search[],
 ): Promise<Reading[]> {
-  let beams = searches.map(({ start }): Reading[] => [
-    { node: start, logProb: 0, hints: NO_PROGRESS, frame: 0, isEnded: false },
-  ]);
-  const isSettled = ([best]: Reading[], { start, maxTokens }: Search): boolean =>
-    best!.isEnded || best!.node.position - start.position >= maxTokens;
-
-  while (!beams.every((beam, at) => isSettled(beam, searches[at]!))) {
-    await tree.evaluate(
-      beams.flatMap((beam, at) =>
-        isSettled(beam, searches[at]!)
-          ? []
-          : beam
-              .filter(({ isEnded, node }) => !isEnded && !node.logProbs)
-              .map(({ node }) => (node === beam[0]!.node ? guessAhead(node, searches[at]!) : node)),
-      ),
+  const states = searches.map((search) => ({
+    search,
+    beam: [{ node: search.start, tokens: [], logProb: 0, frame: 0, isEnded: false }] as Reading[],
+  }));
+  for (;;) {
+    const open = states.filter(
+      ({ search, beam: [best] }) => !best!.isEnded && best!.tokens.length < search.maxTokens,
     );
-    beams = beams.map((beam, at) => {
-      const search = searches[at]!;
-      if (isSettled(beam, search)) return beam;
-      const ranked = beam
-        .flatMap((reading) =>
-          reading.isEnded ? reading : continuations(reading, search, vocabulary),
-        )
-        .sort((a, b) => scoreOf(b, search.start) - scoreOf(a, search.start));
-      const least = scoreOf(ranked[0]!, search.start) - S.margin;
-      return ranked
-        .slice(0, search.width)
-        .filter((reading) => scoreOf(reading, search.start) >= least);
-    });
+    if (open.length === 0) return states.map(({ beam }) => beam[0]!);
+    const wanted = open.flatMap(({ search, beam }) =>
+      beam
+        .filter(({ isEnded, node }) => !isEnded && !node.logProbs)
+        .map((reading) => (reading === beam[0] ? guessAhead(reading, search.draft) : reading.node)),
+    );
+    await tree.evaluate(wanted);
+    for (const state of open) state.beam = advance(state.beam, state.search, vocabulary);
   }
-  return beams.map(([best]) => best!);
 }
