@@ -1,7 +1,7 @@
 export const privacy = {
   promise: 'Audio is never recorded',
   promiseDetail:
-    'It exists only in memory, on this device and on the server, until its line is recognised. It is never written to a file, a database or a log.',
+    'It exists only in memory, on this device and on the server, for the seconds that its line takes to be recognised and translated. It is never written to a file, a database or a log.',
   leaves: {
     title: 'What leaves this device',
     items: {

@@ -2,7 +2,8 @@ import type { Strings } from '..';
 
 export const privacy: Strings['privacy'] = {
   promise: '绝不录音',
-  promiseDetail: '音频只在本机和服务器的内存中停留到这句话识别完成，绝不会写入文件、数据库或日志。',
+  promiseDetail:
+    '音频只在本机和服务器的内存中短暂停留，用于识别和翻译，绝不会写入文件、数据库或日志。',
   leaves: {
     title: '会离开本机的内容',
     items: {

@@ -26,15 +26,15 @@ function WayToAllow({ tone }: { tone: Tone }): ReactElement {
 }
 
 /** Why the app paused by itself, and what to do about it. */
-export function HaltNotice({ halt }: { halt: Halt }): ReactElement {
-  const { title, detail } = useCatalogue().live.halts[halt];
+export function HaltNotice({ halt, detail }: { halt: Halt; detail?: string }): ReactElement {
+  const { title, detail: usualDetail } = useCatalogue().live.halts[halt];
   return (
     <View role="alert" className="gap-1 rounded-xl bg-warning-tint p-3">
       <AppText isBold tone="warning">
         {title}
       </AppText>
       <AppText variant="secondary" tone="warning">
-        {detail}
+        {detail ?? usualDetail}
       </AppText>
       {halt === 'denied' && <WayToAllow tone="warning" />}
     </View>

@@ -51,6 +51,7 @@ export function LineTranslation({
       text={translation}
       by={translationBy}
       lang={translationLang}
+      spokenLang={line.lang}
     />
   );
 }

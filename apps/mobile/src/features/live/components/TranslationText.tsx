@@ -2,6 +2,7 @@ import type { Lang, TranslatedBy } from '@lts/protocol';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { KeyWords } from '@/components/KeyWords';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import type { TextVariant } from '@/theme/typography';
 
@@ -16,6 +17,8 @@ interface TranslationTextProps {
   /** Null while the translation is still being written. */
   by: TranslatedBy | null;
   lang?: Lang;
+  /** The line's own language, in which key words quote it. */
+  spokenLang: Lang;
   variant?: TextVariant;
 }
 
@@ -24,6 +27,7 @@ export function TranslationText({
   text,
   by,
   lang,
+  spokenLang,
   variant = 'body',
 }: TranslationTextProps): ReactElement {
   const { live } = useCatalogue();
@@ -37,16 +41,16 @@ export function TranslationText({
   const label = by ? live.madeBy[by] : live.translating;
   if (by === 'dictionary') {
     return (
-      <AppText variant={variant} lang={lang} tone="secondary">
+      <AppText variant={variant} isBold={false} lang={lang} tone="secondary">
         <AppText isBold variant="caption" tone="secondary">
           {`${label}${GAP}`}
         </AppText>
-        {text}
+        <KeyWords text={text} wordLang={spokenLang} />
       </AppText>
     );
   }
   return (
-    <AppText variant={variant} lang={lang} tone="primary">
+    <AppText variant={variant} isBold={false} lang={lang} tone="primary">
       {`${text}${GAP}`}
       <AppText variant="caption" tone="muted">
         {unbroken(label)}

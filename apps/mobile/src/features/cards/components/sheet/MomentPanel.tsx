@@ -69,6 +69,7 @@ export function MomentPanel({ card }: { card: Card }): ReactElement {
                 variant="secondary"
                 text={card.sourceTranslation}
                 by={card.sourceTranslationBy}
+                spokenLang={card.lang}
               />
             ) : (
               <PartStatus request={lineRequest} />
