@@ -17,6 +17,7 @@ import { createBackend } from './http/createBackend';
 import { createHttpClient } from './http/httpClient';
 import { audioInput } from './microphone/audioInput';
 import { createMicrophone } from './microphone/createMicrophone';
+import { voicePlayer } from './playback/voicePlayer';
 import { streamSocketsOver } from './socket/streamSocket';
 import { deviceVoice } from './speech/deviceVoice';
 import { openDatabase } from './sqlite/openDatabase';
@@ -57,6 +58,7 @@ export async function openServices(profile: Services['profile']): Promise<Servic
     images,
     userFiles,
     deviceVoice,
+    voicePlayer,
     microphone: createMicrophone(audioInput),
     openStreamSocket: streamSocketsOver(WebSocket),
     onLeftForeground,

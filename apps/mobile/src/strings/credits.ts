@@ -30,6 +30,6 @@ export const credits = {
     ['ONNX Runtime', 'Microsoft', 'MIT'],
     ['llama.cpp, node-llama-cpp', 'Open source', 'MIT'],
     ['Lindera, pinyin-pro, winkNLP, Rough.js, Pitchy', 'Open source', 'MIT'],
-    ['resvg, sharp, libvips', 'Open source', 'MPL-2.0, Apache-2.0, LGPL-3.0'],
+    ['sharp, libvips', 'Open source', 'Apache-2.0, LGPL-3.0'],
   ],
 } as const;

@@ -5,6 +5,7 @@ import type { Cipher } from './cipher';
 import type { DeviceVoice } from './deviceVoice';
 import type { Images } from './images';
 import type { Microphone } from './microphone';
+import type { VoicePlayer } from './shadowing';
 import type { Kept, KeyValues, Secrets, Watchable } from './storage';
 import type { Store } from './store';
 import type { OpenStreamSocket } from './streamSocket';
@@ -24,6 +25,7 @@ export interface Services {
   images: Images;
   userFiles: UserFiles;
   deviceVoice: DeviceVoice;
+  voicePlayer: VoicePlayer;
   microphone: Microphone;
   openStreamSocket: OpenStreamSocket;
   /** Told when a phone app goes to the background. Gives the function that ends this. */

@@ -1,6 +1,7 @@
 import type { CardTable } from './cardTable';
 import type { ResetTable, ReturnTable, ReviewTable } from './historyTables';
 import type { SegmentTable, SessionTable, ShareLinkTable } from './sessionTables';
+import type { ShadowAttemptTable } from './shadowing';
 import type { SyncTables } from './syncTables';
 
 /** Each key is also the name of its SQL table. */
@@ -12,6 +13,7 @@ export interface Tables extends SyncTables {
   reviews: ReviewTable;
   resets: ResetTable;
   returns: ReturnTable;
+  shadowAttempts: ShadowAttemptTable;
 }
 
 export type TableName = keyof Tables;

@@ -14,3 +14,4 @@ export { privacy } from './privacy';
 export { account } from './account';
 export { purchase } from './purchase';
 export { sync } from './sync';
+export { shadowing } from './shadowing';

@@ -69,6 +69,7 @@ export async function testServices({
     userFiles: memoryUserFiles(),
     images: memoryImages(),
     deviceVoice: { say: async () => {}, stop: async () => {} },
+    voicePlayer: { play: async () => {} },
     microphone: testMicrophone(),
     openStreamSocket: streamSocketsOver(NodeWebSocket as never),
     onLeftForeground: () => () => {},

@@ -130,6 +130,14 @@ CREATE INDEX returnsByTime ON returns (at);
 CREATE INDEX returnsByDay ON returns (day, at);
 CREATE INDEX returnsBySession ON returns (sessionId);
 
+CREATE TABLE shadowAttempts (
+  id TEXT PRIMARY KEY NOT NULL,
+  cardId TEXT NOT NULL REFERENCES cards (id) ON DELETE CASCADE,
+  score INTEGER NOT NULL CHECK (score BETWEEN 0 AND 100),
+  at INTEGER NOT NULL
+);
+CREATE INDEX shadowAttemptsByCard ON shadowAttempts (cardId, at);
+
 -- Numbers each change to a card's wording, so that the matcher reads only what it has not seen.
 CREATE TABLE wordings (
   revision INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -4,6 +4,7 @@ import type { Sql } from '../sql';
 import { cardTable } from './cardTable';
 import { resetTable, returnTable, reviewTable } from './historyTables';
 import { segmentTable, sessionTable, shareLinkTable } from './sessionTables';
+import { shadowAttemptTable } from './shadowAttemptTable';
 import { syncTables } from './syncTables';
 
 export function tablesOn(sql: Sql): Tables {
@@ -15,6 +16,7 @@ export function tablesOn(sql: Sql): Tables {
     reviews: reviewTable(sql),
     resets: resetTable(sql),
     returns: returnTable(sql),
+    shadowAttempts: shadowAttemptTable(sql),
     ...syncTables(sql),
   };
 }

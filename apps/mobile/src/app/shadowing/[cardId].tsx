@@ -1,0 +1,1 @@
+export { ShadowingScreen as default } from '@/features/shadowing/screens/ShadowingScreen';
