@@ -26,8 +26,9 @@ export class CueIndex {
   private readonly byCue: Map<string, Float32Array>;
   private readonly byEntry = new WeakMap<Cued, Float32Array[]>();
 
-  /** The vectors of `listCues()`, end to end. */
-  constructor(joined: Float32Array) {
+  /** The bytes of the vectors of `listCues()`, end to end. */
+  constructor(bytes: Uint8Array) {
+    const joined = new Float32Array(new Uint8Array(bytes).buffer);
     const cues = listCues();
     const width = joined.length / cues.length;
     const vectors = cues.map((_, at) => joined.subarray(at * width, (at + 1) * width));

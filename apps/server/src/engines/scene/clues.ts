@@ -8,7 +8,7 @@ const MAX_MEANINGS = 4;
 const MAX_LINE_WORDS = 8;
 /** How much of a long line, to each side of the phrase, has a say. */
 const LINE_REACH = 120;
-const NEGATION = /ません(でした)?$|な(い|かった)(です)?$|^[不没别]|n['’]t\b|\b(not|never)\b/i;
+const NEGATION = /ません(でした)?$|な(い|かった)(で|です)?$|^[不没别]|n['’]t\b|\b(not|never)\b/i;
 
 /** What a scene is planned from: first as texts, then as their vectors. */
 export interface Clues<Clue> {

@@ -12,11 +12,12 @@ const ENOUGH = {
   mood: 0.6,
   lineMood: 0.45,
   place: 0.42,
+  phrasePlace: 0.5,
   weather: 0.7,
 };
 
 /** "Today" and "people" say nothing of a line's situation. */
-const IN_EVERY_TALK = ['🗓️', '⏰', '👥', '📌', '❤️', '🌏', '🤔', '🧍'];
+const IN_EVERY_TALK = ['🗓️', '⏰', '👥', '❗', '❤️', '🌏', '🤔', '🧍'];
 
 /** What a phrase in its line is about. */
 export interface Reading {
@@ -82,11 +83,13 @@ export function readScene(
     Math.max(0, toPhrase(entry) - 0.5) +
     0.5 * Math.max(0, ...toWords.map((toWord) => toWord(entry) - 0.6));
   const placeNames = Object.keys(PLACES) as PlaceName[];
+  const placeBy = (nearness: Nearness, enough: number): PlaceName | undefined =>
+    ifEnough(
+      best(placeNames, (name) => nearness(PLACES[name])),
+      enough,
+    );
   return {
-    place: ifEnough(
-      best(placeNames, (name) => toTopic(PLACES[name])),
-      ENOUGH.place,
-    ),
+    place: placeBy(toTopic, ENOUGH.place) ?? placeBy(toPhrase, ENOUGH.phrasePlace),
     weather: ifEnough(best(WEATHERS, toTopic), ENOUGH.weather) ?? FINE_WEATHER,
     mood,
     subject,

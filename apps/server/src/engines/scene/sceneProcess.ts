@@ -24,9 +24,7 @@ export async function load({ fontPaths, cueVectorsPath }: SceneFiles): Promise<S
   // Its cache would keep people's phrases, and no two scenes are alike.
   sharp.cache(false);
   sharp.concurrency(1);
-  const index = new CueIndex(
-    new Float32Array(new Uint8Array(await readFile(cueVectorsPath)).buffer),
-  );
+  const index = new CueIndex(await readFile(cueVectorsPath));
   const handwriting = new Handwriting(fontPaths);
   return {
     draw({ lang, texts, clues }) {

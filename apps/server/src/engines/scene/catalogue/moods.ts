@@ -18,6 +18,7 @@ export interface Mood {
 }
 
 const AT_EASE: Pose[] = ['Hoodie', 'StripedShirt', 'ButtonShirt', 'PoloSweater', 'ShirtCoat'];
+const HEARTFELT: Pose[] = ['Explaining', 'Explaining', 'Hoodie', 'ButtonShirt'];
 const GESTURING: Pose[] = ['PointingFingerWB', 'PointingFingerBW', 'RoboDanceWB', 'RoboDanceBW'];
 
 export const LISTENING_POSES: Pose[] = [
@@ -60,7 +61,7 @@ export const MOODS: Mood[] = [
   },
   {
     cues: 'thank you, thanks, grateful, I appreciate it, thanks for your hard work, that helps a lot, you are welcome, kind of you, please, could you do me a favour',
-    poses: ['Explaining'],
+    poses: HEARTFELT,
     faces: ['Calm'],
     listenerFace: 'Cute',
     mark: '✨',
@@ -68,7 +69,7 @@ export const MOODS: Mood[] = [
   },
   {
     cues: "sorry, excuse me, I apologize, my fault, embarrassed, ashamed, I'm sorry to trouble you, awkward",
-    poses: ['Explaining'],
+    poses: HEARTFELT,
     faces: ['Solemn'],
     listenerFace: 'Smile',
     mark: '💦',
@@ -135,7 +136,7 @@ export const MOODS: Mood[] = [
   },
   {
     cues: 'I love it, I like it, my favourite, cute, adore, in love, big fan',
-    poses: ['Explaining'],
+    poses: HEARTFELT,
     faces: ['LoveGrin'],
     listenerFace: 'Calm',
     mark: '💕',
@@ -214,7 +215,7 @@ export const MOODS: Mood[] = [
     picture: '💪',
   },
   {
-    cues: 'relax, relieved, take it easy, take a break, peace of mind, comfortable, drink coffee, have some tea',
+    cues: 'relax, relieved, take it easy, do not overdo it, take a break, peace of mind, comfortable, drink coffee, have some tea',
     poses: ['Coffee'],
     faces: ['Contempt'],
     listenerFace: 'Calm',

@@ -199,7 +199,7 @@ export const PLACES = {
     scenery: 'street',
     furniture: 'ground',
     fixtures: ['sky', { floating: '☁️' }],
-    things: ['🪴', '📮', '🌷'],
+    things: [],
     isEveryday: true,
   },
   park: {
