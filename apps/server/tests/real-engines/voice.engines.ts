@@ -54,7 +54,7 @@ for (const lang of LANGS) {
   });
 }
 
-test('a phrase with more sounds than the model takes at once is read whole', async () => {
+test('a phrase too long for one run of the model is read whole', async () => {
   const { samples, sampleRate } = decodeWav(
     await voice.speak({ phrase: '7777777 '.repeat(2), lang: 'en' }),
   );
