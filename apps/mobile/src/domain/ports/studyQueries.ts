@@ -1,3 +1,4 @@
+import type { Card } from '../cards/card';
 import type { Wording } from '../returns/wording';
 
 export interface DeckTotals {
@@ -11,6 +12,11 @@ export interface Activity {
   settledCount: number;
 }
 
+export interface Candidate extends Pick<Card, 'id' | 'reps' | 'state' | 'sourceSessionId'> {
+  /** Its return in the Session asked about, if it has one. */
+  returnId: string | null;
+}
+
 /** What Review, Home, the recap and the matcher ask of the cards. */
 export interface StudyQueries {
   countDue(before: number): Promise<number>;
@@ -18,6 +24,7 @@ export interface StudyQueries {
   nextDueId(now: number, before: number): Promise<string | null>;
   totals(): Promise<DeckTotals>;
   activityBetween(start: number, end: number): Promise<Activity>;
+  candidates(cardIds: string[], sessionId: string): Promise<Candidate[]>;
   /** The cards that were added or reworded after `revision`, in that order. */
   wordingsAfter(revision: number, limit: number): Promise<(Wording & { revision: number })[]>;
 }

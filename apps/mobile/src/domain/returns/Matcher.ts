@@ -1,6 +1,7 @@
+import { overlaps } from '../cards/selection';
 import type { GoldSpan } from '../sessions/session';
-import { analyse, type Range, spanOf } from './analysis';
-import { type Entry, LanguageIndex } from './LanguageIndex';
+import { analyse, type Entry } from './analysis';
+import { LanguageIndex } from './LanguageIndex';
 import { chinese } from './languages/chinese';
 import { english } from './languages/english';
 import { japanese } from './languages/japanese';
@@ -26,16 +27,16 @@ export class Matcher {
   /** In reading order. Spans of different cards may overlap; those of one card never do. */
   find(source: TokenisedText): GoldSpan[] {
     const line = analyse(source);
-    const found = new Map<Entry, Range[]>();
+    const found = new Map<Entry, GoldSpan[]>();
     const spans: GoldSpan[] = [];
-    this.indexes[source.lang].search(line, (entry, range) => {
+    this.indexes[source.lang].search(line, (entry, { from, to }) => {
       if (this.current.get(entry.cardId) !== entry) return;
-      const earlier = found.get(entry) ?? [];
-      if (earlier.some(({ from, to }) => from < range.to && range.from < to)) return;
-      earlier.push(range);
-      found.set(entry, earlier);
-      const { start, end } = spanOf(line, range);
-      spans.push({ cardId: entry.cardId, start, end });
+      const span = { cardId: entry.cardId, start: line.starts[from]!, end: line.ends[to - 1]! };
+      const earlier = found.get(entry);
+      if (earlier?.some((other) => overlaps(other, span))) return;
+      if (earlier) earlier.push(span);
+      else found.set(entry, [span]);
+      spans.push(span);
     });
     return spans.sort((a, b) => a.start - b.start);
   }

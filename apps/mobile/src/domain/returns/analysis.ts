@@ -1,4 +1,4 @@
-import type { Lang, PartOfSpeech, Span, Token } from '@lts/protocol';
+import type { Lang, PartOfSpeech, Token } from '@lts/protocol';
 
 import { selectableWords } from '../cards/words';
 import { normalise, type NormalisedText, normaliseWithOffsets } from '../text/normalise';
@@ -30,6 +30,14 @@ export interface Analysis extends NormalisedText {
   /** For each unit of `text`, the index of its word, or -1. */
   wordIndexes: number[];
 }
+
+/** One wording of one card. */
+export interface Entry {
+  cardId: string;
+  phrase: Analysis;
+}
+
+export type Report = (entry: Entry, range: Range) => void;
 
 function roughTokens(source: TokenisedText): Token[] {
   return selectableWords(source).map((span) => ({ ...span, lemma: '', reading: '', pos: 'other' }));
@@ -77,8 +85,4 @@ export function wordsIn({ words, wordIndexes }: Analysis, { from, to }: Range): 
 /** The spaces and punctuation that were dropped just before a position. */
 export function gapBefore({ original, starts, ends }: Analysis, position: number): string {
   return original.slice(ends[position - 1] ?? 0, starts[position]);
-}
-
-export function spanOf({ starts, ends }: Analysis, { from, to }: Range): Span {
-  return { start: starts[from]!, end: ends[to - 1]! };
 }

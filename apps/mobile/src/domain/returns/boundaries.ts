@@ -25,7 +25,7 @@ function hasPause(text: Analysis, words: Word[]): boolean {
 
 /** Whether the words heard run over a comma or a full stop, and the phrase has none. */
 export function crossesPause(phrase: Analysis, line: Analysis, heard: Word[]): boolean {
-  return hasPause(line, heard) && !hasPause(phrase, phrase.words);
+  return heard.length > 1 && hasPause(line, heard) && !hasPause(phrase, phrase.words);
 }
 
 /** "Oh, well" is one phrase; "back to work, out of time" does not hold "work out". */
@@ -63,16 +63,34 @@ function crossesBreak(
   return false;
 }
 
-function cutsWord(line: Analysis, { from, to }: Range, rules: LanguageRules): boolean {
+function isCut(word: Word | undefined, { from, to }: Range, rules: LanguageRules): boolean {
+  if (!word || (word.from >= from && word.to <= to)) return false;
+  return !rules.standsInside?.(word, {
+    from: Math.max(from, word.from),
+    to: Math.min(to, word.to),
+  });
+}
+
+function cutsWord(line: Analysis, range: Range, rules: LanguageRules): boolean {
+  const { from, to } = range;
   // One character, such as ㈱, may stand for several.
   if (line.starts[from] === line.starts[from - 1] || line.starts[to] === line.starts[to - 1]) {
     return true;
   }
-  const isCut = (word: Word | undefined): boolean =>
-    !!word &&
-    (word.from < from || word.to > to) &&
-    !rules.standsInside(word, { from: Math.max(from, word.from), to: Math.min(to, word.to) });
-  return isCut(wordAt(line, from)) || isCut(wordAt(line, to - 1));
+  return isCut(wordAt(line, from), range, rules) || isCut(wordAt(line, to - 1), range, rules);
+}
+
+/** Word for word as it was saved, which is most hits, and leaves nothing to weigh. */
+function isExactly(phrase: Analysis, line: Analysis, { from, to }: Range): boolean {
+  const first = line.wordIndexes[from]!;
+  if (line.words[first]?.from !== from) return false;
+  for (let at = 0; at < phrase.words.length; at++) {
+    const word = phrase.words[at]!;
+    const heard = line.words[first + at];
+    if (word.text !== heard?.text || word.pos !== heard.pos || word.reading !== heard.reading)
+      return false;
+  }
+  return line.original.slice(line.starts[from], line.ends[to - 1]) === phrase.original;
 }
 
 /** The range holds the phrase's letters. This says whether it also holds the phrase. */
@@ -82,9 +100,10 @@ export function standsInLine(
   range: Range,
   rules: LanguageRules,
 ): boolean {
+  if (splitsContraction(line, range)) return false;
+  if (isExactly(phrase, line, range)) return true;
   return (
     !cutsWord(line, range, rules) &&
-    !splitsContraction(line, range) &&
     !crossesBreak(phrase, line, range, rules) &&
     isSpeltAlike(phrase, line, range) &&
     !rules.isOtherWord(phrase, line, range)

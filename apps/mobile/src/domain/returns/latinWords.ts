@@ -18,7 +18,9 @@ function isInsideLatin({ text }: Analysis, position: number): boolean {
 
 /** "We" is in "we'll", but "ll" is no word, and "is" is not in "isn't". */
 export function splitsContraction(line: Analysis, { from, to }: Range): boolean {
-  if (isInsideLatin(line, from) && APOSTROPHE.test(gapBefore(line, from))) return true;
+  const followsOneMark = line.starts[from]! - (line.ends[from - 1] ?? 0) === 1;
+  const mark = followsOneMark ? line.original[line.starts[from]! - 1]! : ' ';
+  if (mark !== ' ' && APOSTROPHE.test(mark) && isInsideLatin(line, from)) return true;
   return wordAt(line, to)?.text === 'nt' && !gapBefore(line, to);
 }
 

@@ -14,7 +14,7 @@ function simplified({ text, words }: Analysis): RespelledText {
     result = result.slice(0, from) + lemma + result.slice(to);
   }
   // 著 is also a simplified character, so a lemma may keep it where it stands for 着.
-  return { text: result.replace(/著/g, '着'), place: (range) => range };
+  return { text: result.replace(/著/g, '着'), isSolid: [], place: (range) => range };
 }
 
 function standsInside(word: Word, part: Range): boolean {

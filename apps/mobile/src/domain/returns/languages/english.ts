@@ -3,6 +3,10 @@ import type { Inflection, LanguageRules } from './languageRules';
 
 const REGULAR_ENDING = /(?:ing|ed|es|s)$/;
 const VOWEL = /[aeiouy]/;
+/** These mean something that their other forms do not. */
+const FROZEN = new Set(
+  'going to,used to,supposed to,got to,heads up,thanks to,goods,regards,cheers'.split(','),
+);
 const OBJECTS = new Set(['me', 'him', 'her', 'us', 'them']);
 
 /** Crude on purpose: it only has to be equal for two regular forms of one word. */
@@ -23,7 +27,7 @@ function isRegularForm(word: Word, base: Word): boolean {
 }
 
 function isTense({ pos, text, lemma }: Word): boolean {
-  return pos === 'verb' && text !== lemma && !text.endsWith('s');
+  return pos !== 'noun' && text !== lemma && !text.endsWith('s');
 }
 
 /** With no other word to go by, "called" must not be taken for "a call", nor "meet" for "a meeting". */
@@ -34,10 +38,15 @@ function isFormOfLoneWord(word: Word, heard: Word, next: Word | undefined): bool
   return takesObject && word.pos === 'verb' && isRegularForm(heard, word);
 }
 
+function isFrozen(words: Word[]): boolean {
+  return words.length <= 2 && FROZEN.has(words.map(({ text }) => text).join(' '));
+}
+
 const inflection: Inflection = {
   core: (words) => words,
   keys: ({ text, lemma }) => (text === lemma ? [stemOf(text)] : [stemOf(lemma), stemOf(text)]),
   isForm(core, heard, line) {
+    if (isFrozen(core) || isFrozen(heard)) return false;
     if (core.length === 1) return isFormOfLoneWord(core[0]!, heard[0]!, wordAt(line, heard[0]!.to));
     return core.every((word, index) => {
       const other = heard[index]!;
@@ -63,7 +72,6 @@ function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
 }
 
 export const english: LanguageRules = {
-  standsInside: () => false,
   isOtherWord,
   longestFragment: Infinity,
   inflection,

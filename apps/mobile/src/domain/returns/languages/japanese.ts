@@ -6,6 +6,7 @@ import type { LanguageRules, RespelledText } from './languageRules';
 
 const DRAWL = /^[ーぁぃぅぇぉっ]+$/;
 const KATAKANA = /[ァ-ヺｦ-ﾝ]/;
+const PARTICLE = /^[にとのな]$/;
 const HONORIFIC = /^[おご御]$/;
 /** Kana this long spell one thing only, however they are split into words. */
 const UNMISTAKABLE_KANA = 5;
@@ -20,8 +21,9 @@ function standsInside(word: Word, part: Range): boolean {
   const after = word.text.slice(part.to - word.from);
   if (HONORIFIC.test(before) && !after) return hanOf(word.text.slice(1)).length > 0;
   if (!before && DRAWL.test(after)) return !KATAKANA.test(word.written);
-  // Kana that follow are the word's own ending: 大人 is not in 大人しい.
-  return isPartOfCompound(word, part) && isAllHan(before.slice(-1) + after.slice(0, 1));
+  if (!isPartOfCompound(word, part)) return false;
+  // Other kana that follow are the word's own ending: 本当 is in 本当に, but 大人 not in 大人しい.
+  return (!before && PARTICLE.test(after)) || isAllHan(before.slice(-1) + after.slice(0, 1));
 }
 
 function isVerbOrGrammar(word: Word): boolean {
@@ -69,19 +71,20 @@ function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
 }
 
 function inKana({ words }: Analysis): RespelledText {
-  const [starting, ending] = [new Map<number, Word>(), new Map<number, Word>()];
+  const owners: Word[] = [];
+  const isSolid: boolean[] = [];
   let text = '';
   for (const word of words) {
-    starting.set(text.length, word);
     text += word.reading || word.text;
-    ending.set(text.length, word);
+    for (let isFirst = true; owners.length < text.length; isFirst = false) {
+      owners.push(word);
+      isSolid.push(!isFirst);
+    }
   }
   return {
     text,
-    place({ from, to }) {
-      const [first, last] = [starting.get(from), ending.get(to)];
-      return first && last ? { from: first.from, to: last.to } : null;
-    },
+    isSolid,
+    place: ({ from, to }) => ({ from: owners[from]!.from, to: owners[to - 1]!.to }),
   };
 }
 

@@ -9,7 +9,8 @@ const MEANINGFUL_ENDINGS = new Set(
 );
 const GUESSES = new Set(['でしょ', 'だろ']);
 const NOUN_PARTS = new Set(['noun', 'name', 'number', 'prefix', 'suffix']);
-const CASE_PARTICLE = /^[がのをにはも]$/;
+const AFTER_NOUN = /^(?:が|の|を|です|でし)$/;
+const DICTIONARY_FORM = /[うくぐすつぬぶむる]$/;
 const TRAILING_KANA = /[ぁ-ゖ]+$/;
 const SHORTEST_IN_KANA = 3;
 const LINKS = new Set(['て', 'で', 'ば', 'たり', 'だり']);
@@ -38,8 +39,9 @@ function keyOf({ lemma, pos }: Word): string {
 
 /** The dictionary form in kana, where it is long enough to name one word: できる for 出来ます. */
 function kanaOf({ text, lemma, reading, pos }: Word): string | null {
+  if (pos !== 'verb' && pos !== 'auxiliary') return null;
   const stem = text.replace(TRAILING_KANA, '');
-  if (!stem || (pos !== 'verb' && pos !== 'auxiliary') || !lemma.startsWith(stem)) return null;
+  if (!stem || !lemma.startsWith(stem)) return null;
   const kana =
     reading.slice(0, reading.length - text.length + stem.length) + lemma.slice(stem.length);
   return kana.length >= SHORTEST_IN_KANA ? kana : null;
@@ -61,21 +63,22 @@ function core(words: Word[]): Word[] {
   return words.slice(0, length);
 }
 
-/** 初売り and 五時半起き are nouns, though they end in a verb's stem. */
-function endsCompoundNoun(stem: Word, line: Analysis): boolean {
-  const [before, after] = [wordAt(line, stem.from - 1), wordAt(line, stem.to)];
-  if (stem.pos !== 'verb' || stem.lemma === 'する' || !before || !after) return false;
-  if (
-    !NOUN_PARTS.has(before.pos) ||
-    gapBefore(line, stem.from) ||
-    /[うくぐすつぬぶむる]$/.test(stem.text)
-  )
-    return false;
-  return !isPlainEnding(after, stem) && (after.lemma === 'です' || CASE_PARTICLE.test(after.text));
+/** A verb's stem with no ending is often a noun, or part of one: 初売り, 置き場所, いい感じです. */
+function isStemAsNoun(stem: Word, line: Analysis): boolean {
+  const after = wordAt(line, stem.to);
+  if (stem.pos !== 'verb' || !after || isPlainEnding(after, stem)) return false;
+  if (DICTIONARY_FORM.test(stem.text) || gapBefore(line, after.from)) return false;
+  if (MEANINGFUL_ENDINGS.has(after.lemma)) return false;
+  if (NOUN_PARTS.has(after.pos) || AFTER_NOUN.test(after.text)) return true;
+  // A lone kana before another verb is the particle で, mistagged.
+  if (stem.text === 'で') return after.pos === 'verb';
+  // 見に行く has a verb; 初売りに has none.
+  const before = wordAt(line, stem.from - 1);
+  return after.text === 'に' && stem.lemma !== 'する' && NOUN_PARTS.has(before?.pos ?? '');
 }
 
 function isForm(words: Word[], heard: Word[], line: Analysis): boolean {
-  if (words.length === 1 && endsCompoundNoun(heard[0]!, line)) return false;
+  if (words.length === 1 && isStemAsNoun(heard[0]!, line)) return false;
   return words.every((word, index) => {
     const other = heard[index]!;
     const isLast = index === words.length - 1;

@@ -2,8 +2,10 @@ import type { Analysis, Range, Word } from '../analysis';
 
 export interface RespelledText {
   text: string;
-  /** Where a range of this text lies in the line; null if it has no place there. */
-  place(range: Range): Range | null;
+  /** The positions in this text that have none in the line, such as inside a kanji's reading. */
+  isSolid: boolean[];
+  /** Where a range of this text lies in the line. */
+  place(range: Range): Range;
 }
 
 /** Another way of writing a text, in which two spellings of one phrase come out alike. */
@@ -26,7 +28,7 @@ export interface Inflection {
 
 export interface LanguageRules {
   /** Whether `part` of a longer word still stands for itself, as 会議 does in 会議室. */
-  standsInside(word: Word, part: Range): boolean;
+  standsInside?(word: Word, part: Range): boolean;
   /** Whether the same letters are plainly something else here. */
   isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean;
   /** Up to this many letters on one side of a comma belong to another clause. */

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { MessagePanel } from '@/components/MessagePanel';
+import { partOfDay } from '@/domain/sessions/session';
 import { OfflineBanner } from '@/features/live/components/OfflineBanner';
 import { useBalance } from '@/features/purchase/hooks/useBalance';
 import { Loaded } from '@/features/shell/components/Loaded';
@@ -22,12 +23,6 @@ import { LatestReturns } from '../components/LatestReturns';
 import { ListenPanel } from '../components/ListenPanel';
 import { OverviewTiles } from '../components/OverviewTiles';
 import { readOverview } from '../services/readOverview';
-
-function partOfDay(time: number): 'morning' | 'afternoon' | 'evening' {
-  const hour = new Date(time).getHours();
-  if (hour < 4 || hour >= 18) return 'evening';
-  return hour < 12 ? 'morning' : 'afternoon';
-}
 
 export function HomeScreen(): ReactElement {
   const { common, home } = useCatalogue();

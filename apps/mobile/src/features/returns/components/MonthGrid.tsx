@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { GoldFill } from '@/components/GoldMark';
-import { Icon } from '@/components/Icon';
+import { GoldFill, GoldStar } from '@/components/GoldMark';
 import { dateOfDay, type Day, localDay } from '@/domain/days';
 import { useCatalogue, useDateFormat } from '@/features/shell/hooks/useCatalogue';
 import { useStartOfWeek } from '@/features/shell/hooks/useStartOfWeek';
@@ -61,7 +60,7 @@ export function MonthGrid({ month, today, onChoose }: MonthGridProps): ReactElem
           <AppText isBold variant="secondary" tone="gold">
             {date.getDate()}
           </AppText>
-          <Icon name="gold" tone="gold" size={10} />
+          <GoldStar size={10} />
         </View>
       </Pressable>
     );

@@ -42,14 +42,11 @@ export function watchReturns(
     while (await store.read(indexPage));
   }
 
-  async function countReturn(
-    tables: Tables,
-    card: Card,
-    segment: Segment,
-    span: GoldSpan,
-  ): Promise<boolean> {
-    const history = await readHistory(tables, card.id);
-    if (history.returns.some(({ sessionId }) => sessionId === session.id)) return false;
+  async function countReturn(tables: Tables, segment: Segment, span: GoldSpan): Promise<Card> {
+    const [card, history] = await Promise.all([
+      tables.cards.get(span.cardId) as Promise<Card>,
+      readHistory(tables, span.cardId),
+    ]);
     const moment = momentAt(Math.round(session.startedAt + segment.tStartMs));
     await tables.returns.insert({
       id: newId(),
@@ -64,7 +61,7 @@ export function watchReturns(
       phraseEnd: span.end,
     });
     await tables.cards.update(card.id, { ...changesOnReturn(card, moment), updatedAt: now() });
-    return true;
+    return card;
   }
 
   // If this fails, the first line reads the same pages, and its caller is told of a failure.
@@ -74,17 +71,19 @@ export function watchReturns(
     async insertLine(tables, line) {
       while (await indexPage(tables));
       const spans = matcher.find(line);
-      const cards = new Map<string, Card>();
-      for (const cardId of new Set(spans.map((span) => span.cardId))) {
-        const card = await tables.cards.get(cardId);
-        if (card && canReturn(card) && card.sourceSessionId !== session.id) cards.set(cardId, card);
-      }
-      const segment = { ...line, gold: spans.filter(({ cardId }) => cards.has(cardId)) };
+      const heardIds = spans.map(({ cardId }) => cardId);
+      const heard = spans.length > 0 ? await tables.cards.candidates(heardIds, session.id) : [];
+      const eligible = heard.filter(
+        (card) => canReturn(card) && card.sourceSessionId !== session.id,
+      );
+      const gold = spans.filter(({ cardId }) => eligible.some(({ id }) => id === cardId));
+      const segment = { ...line, gold };
       await tables.segments.insert(segment);
+
+      const uncounted = new Set(eligible.filter((card) => !card.returnId).map(({ id }) => id));
       const returned: Card[] = [];
-      for (const card of cards.values()) {
-        const firstSpan = spans.find(({ cardId }) => cardId === card.id)!;
-        if (await countReturn(tables, card, segment, firstSpan)) returned.push(card);
+      for (const span of gold) {
+        if (uncounted.delete(span.cardId)) returned.push(await countReturn(tables, segment, span));
       }
       return { segment, returned: returned.sort((a, b) => b.phrase.length - a.phrase.length) };
     },

@@ -3,11 +3,12 @@ import type { History } from '@/domain/review/history';
 import { replay } from '@/domain/review/progress';
 
 export async function readHistory(tables: Tables, cardId: string): Promise<History> {
-  return {
-    reviews: await tables.reviews.ofCards([cardId]),
-    resets: await tables.resets.ofCards([cardId]),
-    returns: await tables.returns.ofCards([cardId]),
-  };
+  const [reviews, resets, returns] = await Promise.all([
+    tables.reviews.ofCards([cardId]),
+    tables.resets.ofCards([cardId]),
+    tables.returns.ofCards([cardId]),
+  ]);
+  return { reviews, resets, returns };
 }
 
 /** Brings a card into line with its history, after an event was taken out of it. */

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { Pressable, View } from 'react-native';
+import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,8 +25,13 @@ function Toast({ message }: MessageComponentProps): ReactElement {
       className="w-full max-w-xl self-center px-4"
       style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 8 }}
     >
-      <View
+      {/* The library's own touchable reaches only a component that passes its props on. */}
+      <Pressable
         role="alert"
+        onPress={() => {
+          hideMessage();
+          message.onPress?.();
+        }}
         className={`min-h-11 flex-row items-center gap-2 rounded-2xl px-4 py-3 ${fill}`}
         style={shadows.large}
       >
@@ -34,7 +39,7 @@ function Toast({ message }: MessageComponentProps): ReactElement {
         <AppText isBold tone={tone} className="flex-1">
           {message.message}
         </AppText>
-      </View>
+      </Pressable>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Token } from '@lts/protocol';
 
-import type { Activity, DeckTotals, StudyQueries } from '@/domain/ports/studyQueries';
+import type { Activity, Candidate, DeckTotals, StudyQueries } from '@/domain/ports/studyQueries';
 import type { Wording } from '@/domain/returns/wording';
 
 import type { Sql } from '../sql';
@@ -44,6 +44,13 @@ export function studyQueries(sql: Sql): StudyQueries {
       );
       return rows[0]!;
     },
+    candidates: (cardIds, sessionId) =>
+      sql.getAllAsync<Candidate>(
+        `SELECT cards.id, reps, state, sourceSessionId, returns.id AS returnId
+          FROM cards LEFT JOIN returns ON cardId = cards.id AND sessionId = ?
+          WHERE cards.id IN (SELECT value FROM json_each(?))`,
+        [sessionId, JSON.stringify(cardIds)],
+      ),
     async wordingsAfter(revision, limit) {
       type Row = Omit<Wording, 'tokens'> & { revision: number; tokens: string };
       const rows = await sql.getAllAsync<Row>(

@@ -1,0 +1,94 @@
+import type { Analysis, Entry, Report, Word } from './analysis';
+import { crossesPause } from './boundaries';
+import type { Inflection } from './languages/languageRules';
+import { splitsContraction } from './latinWords';
+import { append } from './SubstringIndex';
+
+/** A run of words that begins some phrases. */
+interface Node {
+  words: Word[];
+  /** The phrases that are these words, apart from their endings. */
+  entries: Entry[];
+  /** By each key of their last word. */
+  longer?: Map<string, Node[]>;
+}
+
+interface Search {
+  line: Analysis;
+  /** Those of each of the line's words. */
+  keys: string[][];
+  /** The word at which the phrase would start. */
+  first: number;
+  report: Report;
+}
+
+function isAlike(a: Word, b: Word): boolean {
+  return (
+    a.text === b.text &&
+    a.lemma === b.lemma &&
+    a.pos === b.pos &&
+    a.reading === b.reading &&
+    a.written === b.written
+  );
+}
+
+/** Such a hit has been judged already, by stricter rules. */
+function isAsWritten({ words }: Analysis, heard: Word[]): boolean {
+  if (words.length !== heard.length) return false;
+  for (let at = 0; at < words.length; at++) if (words[at]!.text !== heard[at]!.text) return false;
+  return true;
+}
+
+/** A tree of words, which finds phrases in another tense or number. */
+export class FormIndex {
+  private readonly root: Node = { words: [], entries: [] };
+
+  constructor(private readonly inflection: Inflection) {}
+
+  add(entry: Entry): void {
+    const core = this.inflection.core(entry.phrase.words);
+    core.reduce((node, word) => this.extend(node, word), this.root).entries.push(entry);
+  }
+
+  search(line: Analysis, report: Report): void {
+    const keys = line.words.map(this.inflection.keys);
+    for (let first = 0; first < keys.length; first++)
+      this.walk(this.root, { line, keys, first, report });
+  }
+
+  private walk({ words, longer }: Node, search: Search): void {
+    const keys = search.keys[search.first + words.length];
+    if (!longer || !keys) return;
+    const nodes =
+      keys.length === 1
+        ? longer.get(keys[0]!)
+        : new Set(keys.flatMap((key) => longer.get(key) ?? []));
+    for (const next of nodes ?? []) {
+      if (next.entries.length > 0) this.judge(next, search);
+      if (next.longer) this.walk(next, search);
+    }
+  }
+
+  private extend(node: Node, word: Word): Node {
+    const longer = (node.longer ??= new Map<string, Node[]>());
+    const keys = this.inflection.keys(word);
+    const known = longer.get(keys[0]!)?.find(({ words }) => isAlike(words.at(-1)!, word));
+    if (known) return known;
+    const added: Node = { words: [...node.words, word], entries: [] };
+    for (const key of keys) append(longer, key, added);
+    return added;
+  }
+
+  private judge({ words, entries }: Node, { line, first, report }: Search): void {
+    const heard = line.words.slice(first, first + words.length);
+    if (entries.length === 1 && isAsWritten(entries[0]!.phrase, heard)) return;
+    if (!this.inflection.isForm(words, heard, line)) return;
+    const last = line.words[this.inflection.lastOfEnding(line, first + words.length - 1)]!;
+    const range = { from: heard[0]!.from, to: last.to };
+    if (splitsContraction(line, range)) return;
+    for (const entry of entries) {
+      if (isAsWritten(entry.phrase, heard) || crossesPause(entry.phrase, line, heard)) continue;
+      report(entry, range);
+    }
+  }
+}
