@@ -3,6 +3,7 @@ import type { Lang, PhraseInLine, Span } from '@lts/protocol';
 import type { Language, Languages } from './languages/language';
 import { placeWords } from './languages/placeWords';
 import { type Line, type Part, partsOf } from './parts';
+import { rubyOf } from './ruby';
 import { type Term, termsOf } from './terms';
 
 /** How much of a long line, on each side of a phrase, is read with it. */
@@ -36,13 +37,21 @@ export class Reader {
     const cuts = (at: number): boolean =>
       line.words.some(({ start, end }) => start < at && at < end);
     if (!cuts(span.start) && !cuts(span.end)) return this.passage(line, span);
+    const ruby = line.lang === 'zh' ? rubyOf(line.words, line.text, lang) : [];
+    const own = this.split(phrase, lang).words.map((word) => {
+      const [start, end] = [word.start + span.start, word.end + span.start];
+      // A hanzi keeps the reading that it has in the whole word: 行 in 银行.
+      const syllables = ruby.filter((each) => each.start >= start && each.end <= end);
+      return {
+        ...word,
+        start,
+        end,
+        reading: syllables.map((s) => s.reading).join(' ') || word.reading,
+      };
+    });
     const words = [
       ...line.words.filter((word) => word.end <= span.start),
-      ...this.split(phrase, lang).words.map((word) => ({
-        ...word,
-        start: word.start + span.start,
-        end: word.end + span.start,
-      })),
+      ...own,
       ...line.words.filter((word) => word.start >= span.end),
     ];
     return this.passage({ ...line, words }, span);

@@ -35,7 +35,7 @@ export async function load(config: LexiconConfig): Promise<LexiconMethods> {
   const dictionary = new Dictionary(config.dictionaryPath);
   const vocabulary = new Vocabulary(dictionary, new Phrasebook());
   const reader = new Reader(loadLanguages(dictionary, vocabulary));
-  const wording = new Wording(dictionary, new Embedder(meaning));
+  const wording = new Wording(dictionary, new Embedder(meaning), reader);
   return {
     embed: (texts) => meaning.embed(texts),
     async analyse({ text, lang }) {

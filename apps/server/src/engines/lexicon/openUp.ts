@@ -1,3 +1,4 @@
+import { isIdiom } from './dictionary/entry';
 import { partsOf } from './parts';
 import type { Passage } from './Reader';
 import { type Term, termsOf } from './terms';
@@ -6,13 +7,16 @@ import { type Term, termsOf } from './terms';
 export function openUp(passage: Passage, { part }: Term): Passage {
   const { language, line } = passage;
   const inner = part.words.length === 1 ? language.innerWords(part.words[0]!) : part.words;
-  const pos = part.entries[0]?.senses[0]?.pos[0];
-  if (inner.length < 2 || pos === 'name') return passage;
+  const [entry] = part.entries;
+  if (inner.length < 2 || !entry || entry.senses[0]!.pos[0] === 'name') return passage;
+  const plainSense = isIdiom(entry) ? '' : entry.senses[0]!.glosses[0];
+  const about = `${entry.headword} ${entry.literal ?? plainSense ?? ''}`;
+  const inside = { start: part.start, end: part.end, about };
   const words = line.words.flatMap((word) =>
     word === part.words[0] ? inner : part.words.includes(word) ? [] : [word],
   );
   const parts = passage.parts.flatMap((other) =>
     other === part ? partsOf(language, words, part, inner.length - 1) : [other],
   );
-  return { ...passage, line: { ...line, words }, parts, terms: termsOf(language, parts) };
+  return { ...passage, line: { ...line, words, inside }, parts, terms: termsOf(language, parts) };
 }

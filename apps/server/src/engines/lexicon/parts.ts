@@ -14,6 +14,8 @@ export interface Line {
   text: string;
   lang: Lang;
   words: Word[];
+  /** A phrase that is being taken apart. Its words are read by what it says, not by the line. */
+  inside?: Span & { about: string };
 }
 
 /** A stretch of a line that is one dictionary entry, or one point of grammar. */

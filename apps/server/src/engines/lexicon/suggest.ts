@@ -31,12 +31,16 @@ export function worthOf(term: Term): number {
   const distance = entry.commonness - BEST_COMMONNESS;
   return (
     (WORTH[partOfSpeechOf(term)] ?? -0.5) -
-    (sense!.isSetPhrase ? -0.5 : distance > 0 ? distance : -0.5 * distance) +
+    (sense!.isSetPhrase && entry.headword.length > 1
+      ? -0.5
+      : distance > 0
+        ? distance
+        : -0.5 * distance) +
     (isIdiom(entry) ? 0.6 : 0) +
     (words.length > 1 ? 0.2 : 0) -
     (isEveryday ? 0.5 : 0) -
     (isLoanword ? 0.3 : 0) -
-    (entry.headword.length === 1 ? 0.4 : 0)
+    (entry.headword.length === 1 ? 0.6 : 0)
   );
 }
 
@@ -46,7 +50,13 @@ export function suggestPhrase({ text, words }: Line, terms: Term[]): Span {
   const fits = ({ start, end }: Span): boolean =>
     [...text.slice(start, end)].length <= MAX_PHRASE_CODE_POINTS;
   const whole = { start: spoken[0]?.start ?? 0, end: spoken.at(-1)?.end ?? 0 };
-  const [best] = terms.filter(fits).sort((a, b) => worthOf(b) - worthOf(a));
+  // Katakana that runs on into more katakana is part of a longer name or compound.
+  const isFragment = ({ part }: Term): boolean =>
+    [part.start, part.end].some(
+      (edge) => edge > 0 && /^[ァ-ー]{2}$/.test(text.slice(edge - 1, edge + 1)),
+    );
+  const worth = (term: Term): number => worthOf(term) - Number(isFragment(term));
+  const [best] = terms.filter(fits).sort((a, b) => worth(b) - worth(a));
   const isSetExpression =
     terms.length === 1 &&
     spoken.length <= MAX_SET_EXPRESSION_WORDS &&

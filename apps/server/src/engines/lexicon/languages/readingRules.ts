@@ -1,6 +1,6 @@
 import { readTable } from '../tsv';
 
-const CONTEXT_LENGTH = 4;
+const CONTEXT_LENGTH = 20;
 
 export type ReadingRules = (text: string, start: number, word: string) => string | undefined;
 

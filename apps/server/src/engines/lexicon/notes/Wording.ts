@@ -1,8 +1,10 @@
 import type { Lang } from '@lts/protocol';
 
 import type { Dictionary } from '../dictionary/Dictionary';
+import { isIdiom } from '../dictionary/entry';
 import { withoutAsides } from '../dictionary/glossKey';
 import type { Line } from '../parts';
+import type { Reader } from '../Reader';
 import { contextOf, rankSenses } from '../senses/chooseSense';
 import type { Embedder } from '../senses/Embedder';
 import { Equivalents } from '../senses/Equivalents';
@@ -10,9 +12,14 @@ import type { Reading } from '../senses/likelySenses';
 import { partOfSpeechOf, type Term } from '../terms';
 import { inflect } from './inflect';
 
-const MAX_GLOSSES = 3;
+const MAX_WORDS: Record<Lang, number> = { en: 3, ja: 2, zh: 2 };
+const MAX_PARAPHRASE_WORDS = 4;
+const MAX_NEAR_TIE = 1.5;
+const MAX_RIVALS = 2;
 /** A second word is shown where it scores nearly as well as the first. */
 const MAX_RUNNER_UP_GAP = 0.5;
+
+const TELLING = ['noun', 'verb', 'adjective', 'adverb', 'other'];
 
 /** A sense, with words for it that the reader knows, best first. */
 export interface WordedSense extends Reading {
@@ -23,7 +30,7 @@ export interface WordedSense extends Reading {
 export function englishWords({ sense }: Reading): string[] {
   if (sense.definition) return [sense.definition];
   return sense.glosses
-    .slice(0, sense.equivalents ? 2 : MAX_GLOSSES)
+    .slice(0, sense.equivalents ? 2 : MAX_WORDS.en)
     .map((gloss) => gloss.replace(/\bsb\b/g, 'someone').replace(/\bsth\b/g, 'something'));
 }
 
@@ -40,6 +47,7 @@ export class Wording {
   constructor(
     private readonly dictionary: Dictionary,
     private readonly embedder: Embedder,
+    private readonly reader: Reader,
   ) {
     this.equivalents = new Equivalents(dictionary, embedder);
   }
@@ -51,16 +59,57 @@ export class Wording {
     const senses: WordedSense[] = [];
     for (const reading of (isOwnEnglish ? withDefinitions(ranked) : ranked).slice(0, count)) {
       const words = await this.wordsFor(reading, term, line, readerLang, senses.length === 0);
-      senses.push({ ...reading, words });
+      senses.push({
+        ...reading,
+        words: this.distinct(words, readerLang).slice(0, MAX_WORDS[readerLang]),
+      });
+    }
+    const [first] = senses;
+    if (first?.words.length !== 0) return senses;
+    // In a near tie, a sense that can be said in the reader's language serves them better.
+    for (const rival of ranked.slice(1, 1 + MAX_RIVALS)) {
+      if (first.score - rival.score > MAX_NEAR_TIE) break;
+      const words = await this.wordsFor(rival, term, line, readerLang, true);
+      const others = senses.filter(({ sense }) => sense !== rival.sense);
+      if (words.length > 0) return [{ ...rival, words: words.slice(0, 1) }, ...others];
     }
     return senses;
   }
 
   /** One of a term's words, with the term's own negative, wish or request put onto it. */
   inflected(word: string, term: Term, readerLang: Lang): string {
-    const bare = readerLang === 'en' ? withoutAsides(word) || word : word;
+    const isDenial = word.startsWith('(not)');
+    const bare = readerLang === 'en' && !isDenial ? withoutAsides(word) || word : word;
     const isVerb = partOfSpeechOf(term) === 'verb';
     return inflect(bare, term.effects, isVerb, { lang: readerLang, dictionary: this.dictionary });
+  }
+
+  /**
+   * The words of a sense's English gloss, one by one, for a sense that has no word of its own.
+   * An idiom gets none, since its gloss is apt to be an idiom too.
+   */
+  async paraphrase(reading: Reading, readerLang: Lang): Promise<string[]> {
+    if (isIdiom(reading.entry)) return [];
+    const gloss = withoutAsides(englishWords(reading)[0] ?? '');
+    const { line, terms } = this.reader.readLine(gloss, 'en');
+    const telling = terms.filter((term) => TELLING.includes(partOfSpeechOf(term)));
+    const words: string[] = [];
+    for (const term of telling.slice(0, MAX_PARAPHRASE_WORDS)) {
+      const [word] = (await this.sensesOf(term, line, readerLang))[0]?.words ?? [];
+      if (word) words.push(this.inflected(word, term, readerLang));
+    }
+    return words;
+  }
+
+  /** 言う and いう are one word. */
+  private distinct(words: string[], lang: Lang): string[] {
+    const soundOf = (word: string): string =>
+      (lang === 'ja' ? (this.dictionary.find('ja', word)[0]?.reading ?? word) : word).replace(
+        /[ー・]/g,
+        '',
+      );
+    const sounds = words.map(soundOf);
+    return words.filter((_, at) => sounds.indexOf(sounds[at]!) === at);
   }
 
   private async wordsFor(
@@ -84,17 +133,16 @@ export class Wording {
     const given = sense.equivalents?.[target].filter(
       (w) => lang !== target || w !== entry.headword,
     );
-    if (given?.length) return given.slice(0, 2);
+    if (given?.length) return given;
     const pos = isMadeVerb ? 'verb' : (sense.pos[0] ?? 'noun');
     const context = isMeant
       ? await this.embedder.speech(contextOf(line, term.part), line)
       : undefined;
     const found = await this.equivalents.find({ reading, pos, lang, target, context });
-    const words = found
+    return found
       .filter(({ score }) => score >= found[0]!.score - MAX_RUNNER_UP_GAP)
       .map(({ entry: { headword, wordClass } }) =>
         pos === 'verb' && wordClass === 'vs' ? `${headword}する` : headword,
       );
-    return [...new Set(words)].slice(0, 2);
   }
 }

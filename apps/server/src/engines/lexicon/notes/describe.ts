@@ -6,7 +6,7 @@ import { isTerm } from '../parts';
 import type { Passage } from '../Reader';
 import type { Term } from '../terms';
 import { isQuestion, keyWords } from './keyWords';
-import { IN_ENGLISH, LIST_SEPARATOR, NEUTRAL_TONE, NOT_LISTED, QUESTION, TONES } from './labels';
+import { IN_ENGLISH, LIST_SEPARATOR, NEUTRAL_TONE, NO_WORD_FOUND, QUESTION, TONES } from './labels';
 import { numbered } from './lookUp';
 import { type Piece, piecesOf, readingOf } from './pieces';
 import { englishWords, type WordedSense, type Wording } from './Wording';
@@ -30,6 +30,7 @@ function literalOf({ entry, sense }: WordedSense, pieces: Piece[], readerLang: L
   const meanings = pieces.flatMap(
     ({ meaning }) => meaning.split(LIST_SEPARATOR[readerLang])[0] || [],
   );
+
   return isFigurative && meanings.length > 1 ? meanings.join(' + ') : '';
 }
 
@@ -38,16 +39,10 @@ function otherSenses([meant, ...others]: WordedSense[], readerLang: Lang): strin
   const shown = new Set(meant?.words);
   return others.flatMap(({ words }) => {
     const isNew = words.length > 0 && !shown.has(words[0]!);
-    const own = words.filter((word) => !shown.has(word));
+    const own = words.filter((word) => !shown.has(word)).slice(0, readerLang === 'en' ? 2 : 1);
     if (isNew) own.forEach((word) => shown.add(word));
     return isNew ? own.join(LIST_SEPARATOR[readerLang]) : [];
   });
-}
-
-/** Where the reader's dictionary has no word for the sense, the English one is better than none. */
-function senseOf(meant: WordedSense, readerLang: Lang): string {
-  if (meant.words.length > 0) return meant.words.join(LIST_SEPARATOR[readerLang]);
-  return IN_ENGLISH[readerLang] + englishWords(meant).join('; ');
 }
 
 async function wordByWord(
@@ -60,11 +55,14 @@ async function wordByWord(
     items.map((piece) => `${piece.text}: ${say(piece)}`).join(' · ');
   const isAllGrammar = !passage.parts.some(isTerm);
   const everyPiece = listed(pieces, (piece) =>
-    isAllGrammar ? piece.grammar : piece.meaning || NOT_LISTED[readerLang],
+    isAllGrammar ? piece.grammar : piece.meaning || NO_WORD_FOUND[readerLang],
   );
   const meaningful = pieces.filter((piece) => piece.meaning);
   return {
-    text: (await keyWords(passage, readerLang, wording)) || everyPiece,
+    text:
+      (meaningful.length > 0 || pieces.length > 1
+        ? await keyWords(passage, readerLang, wording)
+        : '') || everyPiece,
     gloss: listed(meaningful, (piece) => piece.meaning) || everyPiece,
   };
 }
@@ -100,28 +98,29 @@ export async function describe(
             reading: meant.entry.reading || readingOf(term.part, passage.line.lang),
           }
         : null,
-    sense: meant ? senseOf(meant, readerLang) : '',
+    sense: meant?.words.join(LIST_SEPARATOR[readerLang]) ?? '',
     otherSenses: otherSenses(senses, readerLang),
     pieces,
     literal: meant ? literalOf(meant, pieces, readerLang) : '',
     tone: toneOf(passage, meant, readerLang),
   };
-  if (!term || !meant?.words.length) {
-    const { text, gloss } = await wordByWord(opened, pieces, readerLang, wording);
-    const isBlank = meant && !pieces.some((piece) => piece.meaning);
+  const answer = { by: 'dictionary', notes } as const;
+  if (term && meant?.words.length) {
+    const text = translation(meant.words, term, passage, readerLang, wording);
     return {
-      text: isBlank ? notes.sense : text,
-      by: 'dictionary',
-      isWordByWord: true,
-      gloss,
-      notes,
+      ...answer,
+      text,
+      isWordByWord: false,
+      gloss: numbered([notes.sense, ...notes.otherSenses]),
     };
   }
-  return {
-    text: translation(meant.words, term, passage, readerLang, wording),
-    by: 'dictionary',
-    isWordByWord: false,
-    gloss: numbered([notes.sense, ...notes.otherSenses]),
-    notes,
-  };
+  // The reader's dictionary has no word for this sense, so its English gloss is taken word by word.
+  const paraphrase = meant ? await wording.paraphrase(meant, readerLang) : [];
+  const roughly = paraphrase.length > 0 ? `≈ ${paraphrase.join(' + ')}` : '';
+  if (meant)
+    notes.sense = `${roughly}（${IN_ENGLISH[readerLang]}${englishWords(meant).join('; ')}）`;
+  const words = roughly
+    ? { text: roughly, gloss: roughly }
+    : await wordByWord(opened, pieces, readerLang, wording);
+  return { ...answer, ...words, isWordByWord: true };
 }

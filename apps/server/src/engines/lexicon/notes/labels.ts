@@ -8,7 +8,7 @@ const label = (en: string, ja: string, zh: string): Label => ({ en, ja, zh });
 
 export const QUESTION = label('(question)', '（質問）', '（提问）');
 export const BARE_NEGATIVE = label('not', '〜ない', '不');
-export const NOT_LISTED = label('not in the dictionaries', '辞書にない語', '词典未收录');
+export const NO_WORD_FOUND = label('not in the dictionaries', '辞書に訳語なし', '词典中没有对应词');
 export const IN_ENGLISH = label('', '英語の語義：', '英文释义：');
 export const NEUTRAL_TONE = label('Neutral', 'ふつうの言い方', '中性');
 export const LIST_SEPARATOR = label('; ', '、', '；');

@@ -1,5 +1,6 @@
 import type { DictionaryNotes, Lang } from '@lts/protocol';
 
+import { withoutAsides } from '../dictionary/glossKey';
 import { isTerm, type Line, type Part } from '../parts';
 import type { Passage } from '../Reader';
 import { partOfSpeechOf, type Term } from '../terms';
@@ -9,12 +10,17 @@ import type { Wording } from './Wording';
 export type Piece = DictionaryNotes['pieces'][number];
 
 const MAX_PIECES = 24;
+const LONG_MEANING = 40;
 
 export function readingOf({ words }: Part, lang: Lang): string {
   return words
     .map((word) => word.reading)
     .filter(Boolean)
     .join(lang === 'zh' ? ' ' : '');
+}
+
+function shortened(meaning: string): string {
+  return meaning.length > LONG_MEANING ? withoutAsides(meaning) || meaning : meaning;
 }
 
 async function termPiece(
@@ -27,12 +33,13 @@ async function termPiece(
   // The piece is the bare word, since what is done to it has pieces of its own.
   const [meant] = await wording.sensesOf({ ...term, effects: [] }, line, readerLang);
   const own = partOfSpeechOf({ ...term, effects: [] });
-  const pos = !meant || meant.sense.pos.includes(own) ? own : (meant.sense.pos[0] ?? own);
+  const isOwnFirm = line.lang === 'ja' && meant?.sense.pos.includes(own);
+  const pos = isOwnFirm ? own : (meant?.sense.pos[0] ?? own);
   const isInflected = words.length === 1 && words[0]!.base !== words[0]!.text.toLowerCase();
   const base = isInflected && meant ? ` ${grammar ? words[0]!.lemma : words[0]!.base}` : '';
   const separator = LIST_SEPARATOR[readerLang];
   return {
-    meaning: meant?.words.slice(0, 2).join(separator) ?? '',
+    meaning: meant?.words.slice(0, 2).map(shortened).join(separator) ?? '',
     grammar: [WORD_CLASSES[pos][readerLang] + base, grammar?.name[readerLang]]
       .filter(Boolean)
       .join(separator),
@@ -47,6 +54,13 @@ export async function piecesOf(
 ): Promise<Piece[]> {
   const pieces: Piece[] = [];
   for (const part of parts.filter((p) => p.words[0]!.pos !== 'punctuation').slice(0, MAX_PIECES)) {
+    const last = pieces.at(-1);
+    if (last && part.words[0]!.text === "n't") {
+      // "Ca" is no word to show without its "n't".
+      last.text += line.text.slice(part.start, part.end);
+      last.grammar += LIST_SEPARATOR[readerLang] + (part.grammar?.name[readerLang] ?? '');
+      continue;
+    }
     const term = isTerm(part) ? terms.find((candidate) => candidate.part === part) : undefined;
     pieces.push({
       text: line.text.slice(part.start, part.end),

@@ -3,11 +3,12 @@ import { Converter } from 'opencc-js/t2cn';
 
 import { similarity } from '../../meaning/vectors';
 import type { Dictionary } from '../dictionary/Dictionary';
-import { type Entry, isCommon, type Sense } from '../dictionary/entry';
+import { type Entry, isCommon, isIdiom, type Sense } from '../dictionary/entry';
 import { glossKey } from '../dictionary/glossKey';
 import { senseText } from './chooseSense';
 import type { Embedder } from './Embedder';
 import { classFit, type Reading, unlikeliness } from './likelySenses';
+import { isFairMatch } from './isFairMatch';
 import { type Keys, keysOf, overlapOf } from './overlap';
 
 const MAX_FINALISTS = 5;
@@ -23,21 +24,13 @@ const WORTH = {
   commonness: 4.5,
   wordClass: 1.2,
   unlikely: -1.3,
-  sharedCharacters: 1.5,
-  oneCharacter: -0.8,
+  sharedCharacters: 2,
+  oneCharacter: -1.2,
   loanword: 0.6,
   likeWord: 3.5,
   likeSense: 2,
   likeLine: 4,
 };
-
-/** A wrong word is worse than none, so the less that the glosses agree, the more the model must. */
-const FAIR_MATCHES = [
-  { overlap: 0.95, likeWord: 0, likeSense: 0 },
-  { overlap: 0.6, likeWord: 0.6, likeSense: 0.35 },
-  { overlap: 0.3, likeWord: 0.75, likeSense: 0.45 },
-  { overlap: 0, likeWord: 0.88, likeSense: 0.58 },
-];
 
 export interface Search {
   reading: Reading;
@@ -58,7 +51,7 @@ export interface Candidate {
 const toSimplified = Converter({ from: 'jp', to: 'cn' });
 
 function kanjiOf(word: string): string[] {
-  return toSimplified(word).match(/\p{sc=Han}/gu) ?? [];
+  return toSimplified(word.replace(/^御/, '')).match(/\p{sc=Han}/gu) ?? [];
 }
 
 function candidateOf(entry: Entry, keys: Keys, { reading, pos, lang, target }: Search): Candidate {
@@ -72,8 +65,10 @@ function candidateOf(entry: Entry, keys: Keys, { reading, pos, lang, target }: S
     WORTH.wordClass * (pos === 'verb' && entry.wordClass === 'vs' ? 1 : classFit(pos, sense)) +
     WORTH.unlikely * (unlikeliness(sense) + Number(sense.pos.includes('name') && pos !== 'name')) +
     (WORTH.sharedCharacters * shared) / Math.max(own.length, theirs.length, 1) +
-    WORTH.oneCharacter * Number(entry.headword.length === 1) +
-    WORTH.loanword * Number(isCommon(entry) && /^[ァ-ー]+$/.test(entry.headword));
+    WORTH.oneCharacter * Number(entry.headword.length === 1 && own.length !== 1) +
+    (/^[ァ-ー]+$/.test(entry.headword)
+      ? (pos === 'noun' ? Number(isCommon(entry)) : -2) * WORTH.loanword
+      : 0);
   return { entry, overlap, score };
 }
 
@@ -86,64 +81,81 @@ export class Equivalents {
     private readonly embedder: Embedder,
   ) {}
 
-  /** The fair matches, best first. */
+  /** The fair matches, best first. Where none has the same gloss, those with like ones are tried. */
   async find(search: Search): Promise<Candidate[]> {
-    const { reading, context } = search;
-    const finalists = this.shortlist(search);
-    if (finalists.length === 0) return [];
-    const [sense, word, ...vectors] = await this.embedder.dictionaryWords([
-      senseText(reading),
-      reading.entry.headword,
-      ...finalists.map(({ entry }) => entry.headword),
-    ]);
-    const fair = finalists.flatMap((candidate, at) => {
-      const likeSense = similarity(sense!, vectors[at]!);
-      const likeWord = similarity(word!, vectors[at]!);
-      const likeness =
-        WORTH.likeWord * likeWord +
-        WORTH.likeSense * likeSense +
-        WORTH.likeLine * similarity(context ?? sense!, vectors[at]!);
-      const isFair = FAIR_MATCHES.some(
-        (least) =>
-          candidate.overlap >= least.overlap &&
-          likeWord >= least.likeWord &&
-          likeSense >= least.likeSense,
-      );
-      return isFair ? { ...candidate, score: candidate.score + likeness } : [];
-    });
-    return fair.sort(byScore);
+    const { reading, pos, target } = search;
+    const keys = this.keysFor(search);
+    const exact = [...keys.keys()].flatMap((key) => this.dictionary.glossedAs(target, key));
+    const found = await this.judge([...exact, ...this.cognates(search)], keys, search);
+    const isStrict = pos === 'name' || DENIAL.test(reading.sense.glosses[0] ?? '');
+    if (found.length > 0 || isStrict || !search.context) return found;
+    return this.judge(this.alike(search), keys, search);
   }
 
   /** EDICT glosses 確認する as "confirmation"; this gives "confirm". */
   verbsFor(sense: Sense): string[] {
     if (!sense.pos.includes('noun')) return [];
     return sense.glosses.slice(0, 3).flatMap((gloss) => {
-      const [entry] = this.dictionary.find('en', glossKey(gloss));
+      const [head = '', ...rest] = glossKey(gloss).split(' ');
+      if (rest.length > 0 && !head.endsWith('ing')) return [];
+      const [entry] = this.dictionary.find('en', head);
       const isVerb = entry?.senses.some(({ pos }) => pos.includes('verb'));
-      return entry?.verb ?? (entry && isVerb ? entry.headword : []);
+      const verb = entry?.verb ?? (isVerb ? head : this.stemOf(head));
+      return verb ? [verb, ...rest].join(' ') : [];
     });
   }
 
-  private shortlist(search: Search): Candidate[] {
-    const { reading, pos, lang, target } = search;
-    const verbs = lang === 'en' ? [] : this.verbsFor(reading.sense);
+  private stemOf(gerund: string): string | undefined {
+    const stem = /^(.{2,})ing$/.exec(gerund)?.[1];
+    const isVerb = (word: string): boolean =>
+      this.dictionary.find('en', word)[0]?.senses.some(({ pos }) => pos.includes('verb')) ?? false;
+    return stem && [`${stem}e`, stem, stem.slice(0, -1)].find(isVerb);
+  }
+
+  private keysFor({ reading, pos, lang }: Search): Keys {
     const { glosses } = reading.sense;
-    const ordered = pos === 'verb' ? [...verbs, ...glosses] : [...glosses, ...verbs];
-    // A name is its first words alone: "Madonna, US pop singer".
-    const named = lang === 'en' ? [] : glosses.slice(0, 1).map((gloss) => gloss.split(',')[0]!);
-    const keys = keysOf(reading, pos === 'name' ? named : ordered, lang);
-    const isOther = (entry: Entry): boolean =>
-      lang !== target || entry.reading !== reading.entry.reading;
-    const exact = [...keys.keys()].flatMap((key) => this.dictionary.glossedAs(target, key));
-    const isStrict = exact.some(isOther) || pos === 'name' || DENIAL.test(glosses[0] ?? '');
-    const pool = [...(isStrict ? exact : this.alike(search)), ...this.cognates(search)];
-    const distinct = new Map(pool.filter(isOther).map((e) => [e.headword + e.reading, e]));
-    const ranked = [...distinct.values()]
-      .map((entry) => candidateOf(entry, keys, search))
-      .sort(byScore);
-    return ranked
+    if (pos === 'name') {
+      // A name is its first words alone: "Madonna, US pop singer".
+      return keysOf(reading, lang === 'en' ? [] : glosses[0]!.split(',', 1), lang);
+    }
+    const verbs = lang === 'en' ? [] : this.verbsFor(reading.sense);
+    return keysOf(reading, pos === 'verb' ? [...verbs, ...glosses] : [...glosses, ...verbs], lang);
+  }
+
+  private async judge(pool: Entry[], keys: Keys, search: Search): Promise<Candidate[]> {
+    const { reading, context, lang, target } = search;
+    const others = pool.filter(
+      (entry) => lang !== target || entry.reading !== reading.entry.reading,
+    );
+    const distinct = new Map(others.map((entry) => [entry.headword + entry.reading, entry]));
+    const ranked = [...distinct.values()].map((e) => candidateOf(e, keys, search)).sort(byScore);
+    const finalists = ranked
       .slice(0, MAX_FINALISTS)
       .filter(({ score }) => score > ranked[0]!.score - MAX_HANDICAP);
+    if (finalists.length === 0) return [];
+    const unglossed = finalists.filter(({ overlap, entry }) => overlap === 0 || isIdiom(entry));
+    const [sense, word, ...vectors] = await this.embedder.dictionaryWords([
+      senseText(reading),
+      reading.entry.headword,
+      ...finalists.map(({ entry }) => entry.headword),
+      ...unglossed.map(({ entry }) => senseText({ sense: entry.senses[0]! })),
+    ]);
+    const glossVectors = vectors.slice(finalists.length);
+    const fair = finalists.flatMap((candidate, at) => {
+      const gloss = glossVectors[unglossed.indexOf(candidate)];
+      const likeness = {
+        word: similarity(word!, vectors[at]!),
+        sense: similarity(sense!, vectors[at]!),
+        gloss: gloss ? similarity(sense!, gloss) : 0,
+      };
+      const score =
+        candidate.score +
+        WORTH.likeWord * likeness.word +
+        WORTH.likeSense * likeness.sense +
+        WORTH.likeLine * similarity(context ?? sense!, vectors[at]!);
+      return isFairMatch(candidate, likeness, context !== undefined) ? { ...candidate, score } : [];
+    });
+    return fair.sort(byScore);
   }
 
   private cognates({ reading: { entry }, lang, target }: Search): Entry[] {

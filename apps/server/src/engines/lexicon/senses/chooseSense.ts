@@ -14,9 +14,11 @@ const CONTEXT_WORDS = 10;
 /** Fitted on model-labelled phrases. */
 const LIKE_LINE_WORTH = 10;
 const LIKE_WORD_WORTH = 3;
+const NEGATION_WORTH = 2.5;
 
 /** The words around a span. Neighbours get the same stretch, so one embedding serves them all. */
-export function contextOf({ text, words }: Line, { start }: Span): string {
+export function contextOf({ text, words, inside }: Line, { start }: Span): string {
+  if (inside && start >= inside.start && start < inside.end) return inside.about;
   const stretch = Math.floor(words.findIndex((word) => word.end > start) / CONTEXT_WORDS);
   const isShort = words.length <= 3 * CONTEXT_WORDS;
   const around = isShort
@@ -36,6 +38,12 @@ export function senseText({ sense }: Pick<Reading, 'sense'>): string {
   return sense.glosses.slice(0, 3).join(', ');
 }
 
+/** Some Japanese adverbs mean one thing before a negative and another without: なかなか. */
+function negationFit({ sense }: Reading, rest: string): number {
+  if (!sense.glosses[0]?.startsWith('(not)')) return 0;
+  return /^[^。、]*(?:な[いくかけ]|ません|ず)/.test(rest) ? NEGATION_WORTH : -NEGATION_WORTH;
+}
+
 /** A term's senses, with the one meant in its line first. */
 export async function rankSenses(term: Term, line: Line, embedder: Embedder): Promise<Reading[]> {
   const likely = likelySenses(term, line.lang);
@@ -52,6 +60,7 @@ export async function rankSenses(term: Term, line: Line, embedder: Embedder): Pr
     ...reading,
     score:
       reading.score +
+      negationFit(reading, line.text.slice(term.part.end)) +
       LIKE_LINE_WORTH * similarity(context, senses[at]!) +
       LIKE_WORD_WORTH * similarity(word!, senses[at]!),
   }));

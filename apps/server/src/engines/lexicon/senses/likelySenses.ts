@@ -24,7 +24,7 @@ const SELDOM_MEANT: Partial<Record<Usage, number>> = {
 };
 
 /** Taggers are surest of English, and a Chinese word's class is only a guess. */
-const PART_OF_SPEECH_WORTH: Record<Lang, number> = { en: 2.5, ja: 1.5, zh: 0.5 };
+const PART_OF_SPEECH_WORTH: Record<Lang, number> = { en: 3.2, ja: 1.5, zh: 0.5 };
 const PHRASEBOOK_WORTH = 2;
 const NEAR_CLASSES: Partial<Record<PartOfSpeech, PartOfSpeech[]>> = {
   noun: ['adjective', 'adverb', 'pronoun', 'other'],
@@ -62,7 +62,7 @@ export function likelySenses(term: Term, lang: Lang): Reading[] {
           : 0.5 * Math.log((sense.uses + 1) / (mostUses + 1)) - 0.5 * Math.log1p(rank);
       const fit = isPhrase ? 0 : PART_OF_SPEECH_WORTH[lang] * classFit(pos, sense);
       const strayName = sense.pos.includes('name') && pos !== 'name' ? 2 : 0;
-      const known = sense.equivalents ? PHRASEBOOK_WORTH : 0;
+      const known = (sense.equivalents ? PHRASEBOOK_WORTH : 0) + Number(sense.isSetPhrase ?? false);
       const score = 3 * entry.commonness + order + fit + known - strayName - unlikeliness(sense);
       return { entry, sense, score };
     });

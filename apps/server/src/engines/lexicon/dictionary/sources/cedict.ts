@@ -12,7 +12,7 @@ interface CorpusWord {
 }
 
 const COMMONEST_COUNT = 100_000;
-const CITED_WORD = /(?:[^\s|(]+\|)?([^\s|[(]+)\[[^\]]*\]/g;
+const CITED_WORD = /(?:[^\s|(:,]+\|)?([^\s|[(:,]+)\[[^\]]*\]/g;
 const POINTER = /^(?:\(.*\) )?(?:erhua variant of|erhua form of|see|same as) (\p{sc=Han}+)$/u;
 const NO_MEANING =
   /^(?:\([^)]*\) )?(?:(?:\w+ )?variant of|erhua form of|see |used in |CL:|(?:Taiwan|also|\w+) pr\.|also written|abbr\. (?:for|to) \p{sc=Han}+$|Kangxi radical)/u;

@@ -11,7 +11,15 @@ import { classify, splitChinese } from './splitChinese';
 const SHORTEST_COMPOUND = 3;
 const ASPECT_MARKER = /^[了过着个]$/;
 
-function entriesOf(run: Word[], vocabulary: Vocabulary): Entry[] {
+function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary): Entry[] {
+  // 还可以 is "not bad", but 还可以去 is "can also go".
+  if (
+    run.length > 1 &&
+    run.at(-1)!.pos === 'auxiliary' &&
+    run[0]!.text !== '不' &&
+    next?.pos === 'verb'
+  )
+    return [];
   const entries = vocabulary.find('zh', joined(run)).filter(({ senses }) => senses.length > 0);
   if (entries.length === 0 && isName(run, vocabulary)) return [nameEntry(run)];
   if (run.length === 1) return preferring(entries, ({ reading }) => reading === run[0]!.reading);
@@ -26,13 +34,19 @@ function entriesOf(run: Word[], vocabulary: Vocabulary): Entry[] {
   return entries.filter((entry) => isFromPhrasebook(entry) || isIdiom(entry) || isLong);
 }
 
-function innerWords(word: Word, dictionary: Dictionary): Word[] {
+function innerWords(word: Word, dictionary: Dictionary, vocabulary: Vocabulary): Word[] {
   const syllables = word.reading.split(' ');
   const isCompound = syllables.length >= SHORTEST_COMPOUND || /^[不没]./.test(word.text);
   if (!isCompound || word.pos === 'name') return [];
   if (word.text.length !== word.end - word.start || word.text.endsWith('儿')) return [];
   let end = word.start;
-  return segment(word.text, dictionary, word.text).map((text) => {
+  const texts = segment(word.text, dictionary, word.text);
+  // A lone character has so many senses that only a well-known one can be explained.
+  const isPlain = (text: string): boolean =>
+    text.length > 1 || vocabulary.find('zh', text).some(isFromPhrasebook) || /[不没]/.test(text);
+  const hasImage = dictionary.find('zh', word.text).some((entry) => entry.literal);
+  if (!hasImage && !isPlain(texts[0]!) && syllables.length > 2) return [];
+  return texts.map((text) => {
     const reading = syllables.splice(0, [...text].length).join(' ');
     const piece = { ...word, text, base: text, lemma: text, reading };
     const start = end;
@@ -45,11 +59,11 @@ export function loadChinese(dictionary: Dictionary, vocabulary: Vocabulary): Lan
   return {
     lang: 'zh',
     split: (text) => splitChinese(text, dictionary),
-    entriesOf: (run) => entriesOf(run, vocabulary),
+    entriesOf: (run, next) => entriesOf(run, next, vocabulary),
     grammar: loadGrammar(new URL('./grammar.tsv', import.meta.url)),
     grammarBinds: 'next',
     inflectionOf: () => undefined,
     opensQuestion: () => false,
-    innerWords: (word) => innerWords(word, dictionary),
+    innerWords: (word) => innerWords(word, dictionary, vocabulary),
   };
 }

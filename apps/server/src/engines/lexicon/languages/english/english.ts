@@ -45,7 +45,7 @@ function isMeantAsOne({ senses }: Entry, words: Word[], next?: Word): boolean {
   if (['conjunction', 'number'].includes(first.pos) || /^(?:to|the|an?)$/.test(last.lemma))
     return false;
   if (senses.every((sense) => ['noun', 'name'].includes(sense.pos[0]!))) {
-    return content > 1 && first.pos !== 'verb';
+    return content > 1 && (first.pos !== 'verb' || last.detail.endsWith('ing'));
   }
   if (!senses.some((sense) => sense.pos.includes('verb'))) {
     return (
@@ -68,8 +68,8 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
       const known = entries.filter(isFromPhrasebook);
       return known.length > 0 || pos !== 'preposition' ? known : entries;
     }
-    const asSaid = detail === lemma ? [] : vocabulary.find('en', detail);
-    return [...asSaid.filter((entry) => pos !== 'verb' || isFromPhrasebook(entry)), ...entries];
+    const asSaid = detail === lemma || pos === 'verb' ? [] : vocabulary.find('en', detail);
+    return [...asSaid, ...entries];
   }
   if (words.length < 2 || run[0]!.text === '-' || run.at(-1)!.text === '-') return [];
   // "You know" is a filler, unless it goes on to say what is known.

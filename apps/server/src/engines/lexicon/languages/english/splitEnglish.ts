@@ -8,6 +8,7 @@ const WORD =
   /\d+(?:[.:,]\d+)*(?:%|\p{L}+)?|o'clock|can(?=not\b)|\p{L}+?(?=n't\b)|n't\b|(?<=\p{L})'(?:s|m|d|ll|re|ve)\b|\p{L}[\p{L}\p{N}]*|[^ ]/giu;
 const FILLER = /^(?:u+[hm]+|e+r+m*|h*m+|mhm|hmm+|a+h+|o+h+|huh|yeah|yep|yes|okay|ok|kay)$/;
 const TAKES_IS = /^(?:it|that|there|here|what|who|where|how|he|she|everything|everyone)$/;
+const BEFORE_ING_VERB = /\b(?:(?:am|are|were) (?:all|both|just|still|not)|am|are|worth|by)$/;
 const BEFORE_NOT = new Map(Object.entries({ ca: 'can', wo: 'will', sha: 'shall', ai: 'is' }));
 const CONTRACTIONS = new Map(
   Object.entries({
@@ -47,9 +48,12 @@ function lemmaOf(word: string, { pos, lemma }: Tagged, dictionary: Dictionary): 
   if (pos === 'auxiliary') return lemma && /^(?:be|have|do)$/.test(lemma) ? lemma : word;
   if (/^(?:better|best|worse|worst|more|most|less|least)$/.test(word)) return word;
   if (/^(?:analy|cri|the|hypothe|diagno)ses$/.test(word)) return word.replace(/es$/, 'is');
-  if (lemma && isListed(lemma)) return lemma;
-  if (isListed(word)) return word;
-  return ENDINGS.map(([ending, base]) => word.replace(ending, base)).find(isListed) ?? word;
+  const isBare = pos !== 'verb' || lemma !== word || !word.endsWith('ing');
+  if (lemma && isBare && isListed(lemma)) return lemma;
+  const stem = ENDINGS.map(([ending, base]) => word.replace(ending, base)).find(
+    (other) => other !== word && other.length > 2 && isListed(other),
+  );
+  return (isBare && isListed(word) ? word : stem) ?? word;
 }
 
 /** "Well", "right" and "so" at the head of a sentence steer the talk, whatever the tagger says. */
@@ -80,7 +84,16 @@ export function loadEnglishSplitter(dictionary: Dictionary): (text: string) => P
     return tag(fullForms).map((tagged, at) => {
       const word = words[at]!.toLowerCase();
       const full = fullForms[at]!.toLowerCase();
-      const pos = openerAt(words, at) ?? partOfSpeech(word, full, tagged);
+      const before = fullForms
+        .slice(Math.max(0, at - 2), at)
+        .join(' ')
+        .toLowerCase();
+      const isOngoing =
+        tagged.pos === 'noun' &&
+        /...ing$/.test(word) &&
+        !word.endsWith('thing') &&
+        BEFORE_ING_VERB.test(before);
+      const pos = isOngoing ? 'verb' : (openerAt(words, at) ?? partOfSpeech(word, full, tagged));
       const isOwnLemma = /^(?:gonna|gotta)$/.test(word) || (word === "'s" && pos === 'particle');
       const lemma = isOwnLemma ? word : lemmaOf(full, { ...tagged, pos }, dictionary);
       return { text: words[at]!, base: lemma, lemma, reading: '', pos, detail: full };
