@@ -51,6 +51,7 @@ export class HeldRecogniser implements Recogniser {
         tokens: [],
         confidence: -0.1,
         noSpeech: 0,
+        isRunaway: false,
       };
       this.calls.push({
         job,

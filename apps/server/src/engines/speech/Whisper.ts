@@ -8,7 +8,7 @@ import type { WhisperFiles } from './ensureSpeechModels';
 
 /** The encoder makes 50 frames a second, and a timestamp names one of them. */
 export const SAMPLES_PER_FRAME = 320;
-const MAX_WINDOW_SECONDS = 30;
+export const FULL_WINDOW_SECONDS = 30;
 const TARGET_PEAK = 0.5;
 
 /** Decides when a run of a graph may go ahead. */
@@ -17,7 +17,7 @@ export type Gate = <Result>(run: () => Promise<Result>) => Promise<Result>;
 /** Whisper's features depend on loudness, so quiet and loud speakers are brought to one level. */
 function toWindow(samples: Int16Array, seconds: number): Tensor {
   const frames = Math.ceil(
-    (Math.min(seconds, MAX_WINDOW_SECONDS) * SAMPLE_RATE_HZ) / SAMPLES_PER_FRAME,
+    (Math.min(seconds, FULL_WINDOW_SECONDS) * SAMPLE_RATE_HZ) / SAMPLES_PER_FRAME,
   );
   const window = new Float32Array(frames * SAMPLES_PER_FRAME);
   const gain = TARGET_PEAK / samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 1);

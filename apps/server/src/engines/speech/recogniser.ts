@@ -28,6 +28,8 @@ export interface Transcript extends Draft {
   confidence: number;
   /** The model's own estimate, from 0 to 1, that nobody spoke. */
   noSpeech: number;
+  /** It went on for longer than anyone could have talked, and was stopped. */
+  isRunaway: boolean;
 }
 
 /** Whisper reads one language at a time, and would drop or translate the other. */

@@ -5,9 +5,9 @@ import { Transcriber } from './decoding/Transcriber';
 import type { WhisperFiles } from './ensureSpeechModels';
 import { HintFinder } from './hints/HintFinder';
 import { loadSounds } from './hints/sounds';
-import type { RecognitionJob } from './recogniser';
+import type { LanguageChange, RecognitionJob, Transcript } from './recogniser';
 import { Turns, type Urgency } from './Turns';
-import { Whisper } from './Whisper';
+import { FULL_WINDOW_SECONDS, Whisper } from './Whisper';
 
 export interface RecogniserConfig {
   files: WhisperFiles;
@@ -33,9 +33,16 @@ export async function load({ files, threads }: RecogniserConfig): Promise<Recogn
     async recognise(job, { signal, report }) {
       let urgency: Urgency = job.isPartial ? 'partial' : 'final';
       const gate = turns.gateFor(() => urgency, signal);
-      const tree = await whisper.hear(job.samples, windowSeconds(job), gate);
-      const transcriber = new Transcriber(tree, whisper.vocabulary, hintFinder, job);
-      const heard = (await transcriber.findLanguageChange()) ?? (await transcriber.transcribe());
+      const read = async (seconds: number): Promise<[Transcriber, Transcript | LanguageChange]> => {
+        const tree = await whisper.hear(job.samples, seconds, gate);
+        const transcriber = new Transcriber(tree, whisper.vocabulary, hintFinder, job);
+        const heard = (await transcriber.findLanguageChange()) ?? (await transcriber.transcribe());
+        // A short window is the usual cause of a loop, and a loop would cost the line.
+        const mayDoBetter = !job.isPartial && seconds < FULL_WINDOW_SECONDS;
+        const hasLooped = 'isRunaway' in heard && heard.isRunaway;
+        return hasLooped && mayDoBetter ? read(FULL_WINDOW_SECONDS) : [transcriber, heard];
+      };
+      const [transcriber, heard] = await read(windowSeconds(job));
       report(heard);
       if (!job.wantsEnglish || 'changesAt' in heard || heard.lang === 'en') return null;
       urgency = 'translation';

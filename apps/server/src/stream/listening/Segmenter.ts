@@ -27,6 +27,8 @@ export interface Frames {
 export interface Stretch extends Frames {
   /** The runs of speech in it, between which the speaker paused. Never empty. */
   speech: Frames[];
+  /** The mean probability of speech in those runs. */
+  certainty: number;
 }
 
 export interface SegmenterEvent {
@@ -47,10 +49,14 @@ export function spokenFramesOf(speech: Frames[]): number {
 }
 
 /** The parts of a stretch before and from a frame that has speech on both sides. */
-export function splitAt({ from, to, speech }: Stretch, frame: number): [Stretch, Stretch] {
+export function splitAt(
+  { from, to, speech, certainty }: Stretch,
+  frame: number,
+): [Stretch, Stretch] {
   const part = (start: number, end: number): Stretch => ({
     from: start,
     to: end,
+    certainty,
     speech: speech
       .map((run) => ({ from: Math.max(run.from, start), to: Math.min(run.to, end) }))
       .filter((run) => run.from < run.to),
@@ -84,7 +90,9 @@ export class Segmenter {
     }
     const speech = [...(this.open?.speech ?? [])];
     speech.push({ from: goesOn ? speech.pop()!.from : to - 1, to });
-    this.open = { from, to, speech };
+    const before = this.open?.certainty ?? 0;
+    const certainty = before + (probability - before) / spokenFramesOf(speech);
+    this.open = { from, to, speech, certainty };
     this.isPaused = false;
     return to - from >= MAX_UTTERANCE_FRAMES ? this.cutMidSpeech(this.open) : this.tell('speaking');
   }

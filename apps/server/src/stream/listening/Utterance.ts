@@ -20,7 +20,7 @@ export interface FinishedLine {
 
 function lineOf(id: string, transcript: Transcript, stretch: Stretch): HeardLine | null {
   const { from, to } = speechSpanOf(stretch);
-  const text = spokenText(transcript, (to - from) * FRAME_MS);
+  const text = spokenText(transcript, (to - from) * FRAME_MS, stretch.certainty);
   return text === null ? null : { id, tStartMs: from * FRAME_MS, lang: transcript.lang, text };
 }
 

@@ -84,7 +84,10 @@ export class Transcriber {
     };
   }
 
-  private async transcriptOf({ tokens, logProb }: Reading, search: Search): Promise<Transcript> {
+  private async transcriptOf(
+    { tokens, logProb, isEnded }: Reading,
+    search: Search,
+  ): Promise<Transcript> {
     const text = (await this.withHints(this.vocabulary.textOf(tokens), search)).trim();
     return {
       lang: search.script,
@@ -92,6 +95,7 @@ export class Transcriber {
       text: search.script === 'zh' ? toSimplified(text) : text,
       confidence: logProb / tokens.length,
       noSpeech: Math.exp(this.root.logProbs![this.vocabulary.noSpeech]!),
+      isRunaway: !isEnded,
     };
   }
 
