@@ -33,11 +33,13 @@ test('acceptance 5: a studied phrase turns gold in a new Session, and is counted
   await seedDeck(page, [studied()]);
   await expect(page.getByRole('button', { name: 'Due today: 0' })).toBeVisible();
   await startListening(page);
-  const line = await say(page, server, HEARD);
-  await page.getByRole('alert').getByText('Came back: 根回し').click();
+  const [line] = await Promise.all([
+    say(page, server, HEARD),
+    page.getByRole('alert').getByText('Came back: 根回し').click(),
+  ]);
   await expect(cardSheet(page).getByText('Came back after 12 days')).toBeVisible();
   await closeSheet(page);
-  expect((await line.getByTestId('gold-mark').allInnerTexts()).join('')).toMatch(/^\W?\s*根回し$/u);
+  await expect(line.getByTestId('gold-mark')).toHaveText(['根回し']);
   expect(await countsOn(page)).toEqual([{ returnCount: 1, events: 1 }]);
   await checkAccessibility(page);
 
@@ -56,9 +58,8 @@ test('acceptance 6: a repeat in the same Session is gold, but not counted again'
 }) => {
   await seedDeck(page, [studied()]);
   await startListening(page);
-  await say(page, server, HEARD);
   const toast = page.getByRole('alert').getByText('Came back: 根回し');
-  await expect(toast).toBeVisible();
+  await Promise.all([say(page, server, HEARD), expect(toast).toBeVisible()]);
   await expect(toast).toBeHidden();
   await page.getByRole('button', { name: live.pause }).click();
   await page.getByRole('button', { name: live.resume }).click();
@@ -90,7 +91,7 @@ test('a phrase is saved, reviewed and heard again, and "That wasn’t it" takes 
   const gold = (await say(page, server, spoken)).getByTestId('gold-mark');
   await gold.click();
   await expect(cardSheet(page).getByText('Came back the same day')).toBeVisible();
-  await expect(cardSheet(page).getByText('Came back: 1 of 2 times')).toBeVisible();
+  await expect(cardSheet(page).getByText('1 return (2 needed)')).toBeVisible();
   await cardSheet(page).getByRole('button', { name: returns.notIt }).click();
   await page.getByRole('button', { name: returns.remove }).click();
   await expect(cardSheet(page).getByText(returns.waiting)).toBeVisible();

@@ -1,5 +1,5 @@
 export const recap = {
-  dayPattern: 'MMM d',
+  dayPattern: 'MMM\u00A0d',
   previous: 'Previous week',
   next: 'Next week',
   minutes: 'Minutes listened',

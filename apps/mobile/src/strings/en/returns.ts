@@ -12,12 +12,14 @@ export const returns = {
   showEarlier: (count: number) => `Show ${counted(count, 'earlier return')}`,
   notIt: 'That wasn’t it',
   notItTitle: 'Remove this return?',
-  notItDetail: 'Its day and its gold go, and the card is scheduled as if it had not come back.',
+  notItDetail: 'It leaves your gold history, and the card is scheduled as if it had not come back.',
   remove: 'Remove return',
   settling: {
     title: 'Toward settling',
-    hasReturned: (count: number, needed: number) => `Came back: ${count} of ${needed} times`,
-    isStable: (days: number, needed: number) => `Memory lasts: ${days} of ${needed} days`,
+    hasReturned: (count: number, needed: number) =>
+      `${counted(count, 'return')} (${needed} needed)`,
+    isStable: (days: number, needed: number) =>
+      `Memory lasts ${counted(days, 'day')} (${needed} needed)`,
     wasRecalled: 'Last grade Good or Easy',
     met: 'Done',
     unmet: 'Not yet',

@@ -15,8 +15,8 @@ export const returns: Strings['returns'] = {
   remove: '移除重逢',
   settling: {
     title: '距离掌握',
-    hasReturned: (count, needed) => `重逢：${count} / ${needed} 次`,
-    isStable: (days, needed) => `记忆保持：${days} / ${needed} 天`,
+    hasReturned: (count, needed) => `重逢 ${count} 次（需 ${needed} 次）`,
+    isStable: (days, needed) => `记忆保持 ${days} 天（需 ${needed} 天）`,
     wasRecalled: '上次评分为“记得”或“简单”',
     met: '已达成',
     unmet: '未达成',

@@ -32,14 +32,16 @@ export function SettlingProgress({ card }: { card: Progress }): ReactElement {
     );
   }
   const met = settlingConditions(card);
-  const returns = Math.min(card.returnCount, RETURNS_TO_SETTLE);
-  const days = Math.min(Math.floor(card.stability), STABILITY_DAYS_TO_SETTLE);
+  const days = Math.floor(card.stability);
   const steps: [label: string, isMet: boolean][] = [
-    [settling.hasReturned(returns, RETURNS_TO_SETTLE), met.hasReturned],
+    [settling.hasReturned(card.returnCount, RETURNS_TO_SETTLE), met.hasReturned],
     [settling.isStable(days, STABILITY_DAYS_TO_SETTLE), met.isStable],
     [settling.wasRecalled, met.wasRecalled],
   ];
-  const sum = returns / RETURNS_TO_SETTLE + days / STABILITY_DAYS_TO_SETTLE + +met.wasRecalled;
+  const sum =
+    Math.min(1, card.returnCount / RETURNS_TO_SETTLE) +
+    Math.min(1, days / STABILITY_DAYS_TO_SETTLE) +
+    Number(met.wasRecalled);
   return (
     <Panel>
       <AppText isBold>{settling.title}</AppText>

@@ -20,7 +20,10 @@ export function ScheduleSection({ card }: { card: Card }): ReactElement {
   ];
   if (card.reps > 0) {
     facts.push(
-      [schedule.stability, days(Math.floor(card.stability * 10) / 10)],
+      [
+        schedule.stability,
+        days(card.stability < 1 ? Number(card.stability.toFixed(1)) : Math.floor(card.stability)),
+      ],
       [schedule.difficulty, `${card.difficulty.toFixed(1)} / 10`],
       [schedule.reps, String(card.reps)],
       [schedule.lapses, String(card.lapses)],

@@ -16,16 +16,16 @@ export function PeriodStepper(props: PeriodStepperProps): ReactElement {
   const { title, labels, stepsBack, onChange } = props;
   return (
     <View className="flex-row items-center gap-2">
-      <RoundButton icon="back" label={labels.previous} onPress={() => onChange(stepsBack + 1)} />
       <AppText
-        variant="header"
+        variant="section"
         role="heading"
         aria-level={2}
         aria-live="polite"
-        className="flex-1 text-center"
+        className="flex-1"
       >
         {title}
       </AppText>
+      <RoundButton icon="back" label={labels.previous} onPress={() => onChange(stepsBack + 1)} />
       <RoundButton
         icon="forward"
         label={labels.next}

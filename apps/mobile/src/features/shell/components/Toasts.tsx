@@ -1,7 +1,11 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
+import FlashMessage, {
+  hideMessage,
+  type MessageComponentProps,
+  type MessageOptions,
+} from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,7 +34,7 @@ function Toast({ message }: MessageComponentProps): ReactElement {
         role="alert"
         onPress={() => {
           hideMessage();
-          message.onPress?.();
+          (message as MessageOptions).onPress?.();
         }}
         className={`min-h-11 flex-row items-center gap-2 rounded-2xl px-4 py-3 ${fill}`}
         style={shadows.large}
