@@ -286,6 +286,35 @@ test('a card is reset, and then deleted', async ({ page }) => {
   await expect(page.getByTestId('deck-entry')).toHaveText([/納期/]);
 });
 
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('the sheet scrolls, and a pull from its top closes it', async ({ page, context }) => {
+    const sheet = await openSeededCard(page);
+    const devTools = await context.newCDPSession(page);
+    async function swipe(fromY: number, toY: number) {
+      const touch = (type, y?: number) =>
+        devTools.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 200, y }] : [] });
+      await touch('touchStart', fromY);
+      for (let step = 1; step <= 12; step++)
+        await touch('touchMove', fromY + ((toY - fromY) * step) / 12);
+      await touch('touchEnd');
+    }
+    await button(sheet, cards.generate).waitFor();
+    await button(sheet, common.close).hover();
+    await swipe(700, 200);
+    await expect(sheet.getByRole('heading', { level: 1 })).toHaveText('根回し');
+
+    await page.reload();
+    await openFromDeck(page, '根回し');
+    await button(sheet, common.close).hover();
+    await swipe(70, 760);
+    await expect(sheet).toBeHidden();
+    await openFromDeck(page, '納期');
+    await expect(button(sheet, common.close)).toBeInViewport();
+  });
+});
+
 test('a phrase is drawn in the font of its own language', async ({ page }) => {
   const [ja, zh] = [aCard({ phrase: '直' }), aCard({ phrase: '骨', lang: 'zh' })];
   await seed(page, (tables) => tables.cards.insert(ja, zh));

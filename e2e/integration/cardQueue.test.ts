@@ -133,13 +133,18 @@ test('queued explanations hold their place, survive a restart, and a lost reply 
   assert.equal((await refreshBalance(device)).explanationsUsedToday, 3);
 });
 
-test('a member gets the explanation on saving', async (t) => {
+test('a member gets the explanation on saving, where the server has an explainer', async (t) => {
   const { server, device, save, read, emptied } = await setUp(t);
   await server.setBalance({ isMember: true });
   await refreshBalance(device);
   const id = await save('納期');
   await emptied();
   assert.ok((await read(id))?.explanation);
+
+  server.engines.explainer.currentState = 'none';
+  const unexplained = await save('予算');
+  await emptied();
+  assert.equal((await read(unexplained))?.explanation, null);
 });
 
 test('a translator that becomes ready betters the dictionary’s results, but not typed ones', async (t) => {

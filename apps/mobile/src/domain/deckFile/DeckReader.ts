@@ -1,4 +1,4 @@
-import { buf as crc32 } from 'crc-32';
+import crc32 from 'crc-32';
 import { z } from 'zod';
 
 import { imageKindOf } from '../cards/imageKind';
@@ -74,7 +74,7 @@ export class DeckReader {
     if (!BATCH_NAME.test(this.entry.name)) return this.checkClosing();
     const records = parsed(batchSchema, this.entry, 'damaged');
     const batch: PicturedRecord[] = records.map((record) => ({ record, image: null }));
-    tally.checksum = crc32(this.entry.bytes, tally.checksum);
+    tally.checksum = crc32.buf(this.entry.bytes, tally.checksum);
 
     for (;;) {
       this.entry = await this.tar.next();

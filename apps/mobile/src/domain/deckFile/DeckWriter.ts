@@ -1,4 +1,4 @@
-import { buf as crc32 } from 'crc-32';
+import crc32 from 'crc-32';
 
 import { imageKindOf } from '../cards/imageKind';
 import type { OutgoingFile } from '../ports/userFiles';
@@ -42,7 +42,7 @@ export class DeckWriter {
     });
     tally.cards += batch.length;
     tally.images += images.length;
-    tally.checksum = crc32(records.bytes, tally.checksum);
+    tally.checksum = crc32.buf(records.bytes, tally.checksum);
     return this.write([records, ...images]);
   }
 

@@ -23,6 +23,7 @@ export const images: Images = {
   remove: async (names) => names.forEach((name) => existing(name)?.delete()),
   // `Directory.list` would make a native object for each of thousands of files, on the JS thread.
   names: async () => (folder.exists ? readDirectoryAsync(folder.uri) : []),
-  // The folder stays, since it carries the mark that keeps it out of backups.
-  eraseAll: async () => images.remove(await images.names()),
+  async eraseAll() {
+    if (folder.exists) folder.delete();
+  },
 };

@@ -4,6 +4,8 @@ import { CARD_PARTS, type CardPart } from '@/domain/cards/parts';
 import { type Backend, BackendError } from '@/domain/ports/backend';
 import type { Services } from '@/domain/ports/services';
 import { refreshBalance } from '@/features/purchase/services/balance';
+import { queryClient } from '@/features/shell/services/queryClient';
+import { queryKeys } from '@/features/shell/services/queryKeys';
 
 import { fetchPart } from './fetchPart';
 
@@ -153,6 +155,10 @@ export class CardQueue {
       // The reader's language or time zone changed between two tries.
       if (error.code === 'request_id_reused')
         return this.replace(request, this.requestFor(request));
+      if (error.code === 'no_explainer') {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.health(this.backend.address) });
+        return this.replace(request);
+      }
       if (error.status === 402) {
         this.refusedAtLimit.setState({ cardId: request.cardId }, true);
         return this.finish(request);
@@ -187,4 +193,9 @@ export function cardQueueOf(services: Services): CardQueue {
   const queue = queues.get(backend.address) ?? new CardQueue(services, backend);
   queuesByDevice.set(services, queues.set(backend.address, queue));
   return queue;
+}
+
+/** For when the whole deck has been erased, and the stored queues with it. */
+export function emptyCardQueues(services: Services): void {
+  queuesByDevice.get(services)?.forEach(({ requests }) => requests.setState([], true));
 }

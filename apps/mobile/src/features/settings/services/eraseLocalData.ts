@@ -1,5 +1,6 @@
 import type { Services } from '@/domain/ports/services';
 import { signOut } from '@/features/account/services/account';
+import { emptyCardQueues } from '@/features/cards/services/CardQueue';
 import { serversUsed } from '@/features/purchase/services/balance';
 import { revokeAllLinks } from '@/features/sessions/services/shareLinks';
 
@@ -15,7 +16,9 @@ export async function eraseLocalData(services: Services): Promise<void> {
   for (const address of await serversUsed(services))
     await signOut(services, services.backend(address));
   await store.eraseAll();
+  emptyCardQueues(services);
   await images.eraseAll();
+  services.userFiles.discardCopies();
   for (const key of await keyValues.keys()) {
     if (!key.startsWith(OWED_PREFIX)) await keyValues.remove(key);
   }

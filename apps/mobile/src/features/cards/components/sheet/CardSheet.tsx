@@ -41,6 +41,8 @@ export function CardSheet({ cardId, occasion }: OpenedCard): ReactElement {
     >
       <SheetHeader card={query.data} occasion={occasion} isScrolled={isScrolled} />
       <BottomSheetScrollView
+        // A dialog is this view's child, and would lose its first tap to dismissing the keyboard.
+        keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > PHRASE_HEIGHT)}
       >
         <View className="gap-6 px-4 pt-1" style={{ paddingBottom: insets.bottom + 24 }}>

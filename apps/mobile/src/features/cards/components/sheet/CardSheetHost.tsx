@@ -2,7 +2,7 @@ import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet
 import { usePathname } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,7 +12,16 @@ import { closeCard, openedCard } from '../../services/cardSheet';
 import { CardSheet } from './CardSheet';
 
 const SNAP_POINTS = ['100%'];
-const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+const SLIDE_MS = 240;
+const FRAME_MS = 16;
+
+/** Moves on its very first frame, whose time a busy browser reports as before the start. */
+function easeOut(time: number): number {
+  'worklet';
+  return 1 - (1 - Math.min(1, Math.max(0, time) + FRAME_MS / SLIDE_MS)) ** 3;
+}
+
+const SLIDE = { duration: SLIDE_MS, easing: easeOut };
 /** Leaves a strip of the screen behind in view, to show that it is still there. */
 const TOP_GAP = 40;
 
@@ -38,7 +47,7 @@ export function CardSheetHost({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (!opened) {
       sheet.current?.close();
-      const timer = setTimeout(() => setShown(null), SLIDE.duration);
+      const timer = setTimeout(() => setShown(null), SLIDE_MS);
       return () => clearTimeout(timer);
     }
     Keyboard.dismiss();
@@ -65,7 +74,10 @@ export function CardSheetHost({ children }: { children: ReactNode }): ReactEleme
         enableOverDrag={false}
         enablePanDownToClose
         animationConfigs={SLIDE}
-        onClose={closeCard}
+        onClose={() => {
+          closeCard();
+          setShown(null);
+        }}
         // By default the whole sheet is one slider to a screen reader, which hides its controls.
         accessible={false}
         accessibilityRole={null as never}
