@@ -7,7 +7,7 @@ import { parseEdict } from '../../src/engines/lexicon/dictionary/sources/edict';
 
 const edict = (...lines: string[]) => parseEdict(['header', ...lines].join('\n'), () => 0);
 const cedict = (rows: unknown[], counts = '') =>
-  parseCedict(`export default ${JSON.stringify({ all: rows })}`, counts);
+  parseCedict(`export default ${JSON.stringify({ all: rows })}`, counts, () => undefined);
 
 test('an EDICT line gives its senses, each with its own class and labels', () => {
   const [entry] = edict(

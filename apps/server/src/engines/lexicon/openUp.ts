@@ -4,9 +4,10 @@ import type { Passage } from './Reader';
 import { type Term, termsOf } from './terms';
 
 /** The passage with one of its phrases given up for the smaller ones that it is made of. */
-export function openUp(passage: Passage, { part }: Term): Passage {
+export function openUp(passage: Passage, { part }: Term, isForced = false): Passage {
   const { language, line } = passage;
-  const inner = part.words.length === 1 ? language.innerWords(part.words[0]!) : part.words;
+  const inner =
+    part.words.length === 1 ? language.innerWords(part.words[0]!, isForced) : part.words;
   const [entry] = part.entries;
   if (inner.length < 2 || !entry || entry.senses[0]!.pos[0] === 'name') return passage;
   const plainSense = isIdiom(entry) ? '' : entry.senses[0]!.glosses[0];

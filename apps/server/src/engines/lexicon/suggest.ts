@@ -40,7 +40,7 @@ export function worthOf(term: Term): number {
     (words.length > 1 ? 0.2 : 0) -
     (isEveryday ? 0.5 : 0) -
     (isLoanword ? 0.3 : 0) -
-    (entry.headword.length === 1 ? 0.6 : 0)
+    (entry.headword.length > 1 ? 0 : isEveryday ? 0.3 : 1)
   );
 }
 

@@ -12,6 +12,8 @@ export interface Term extends Span {
   part: Part;
   /** Innermost first. */
   effects: Effect[];
+  /** To be worded without its effects, which still help to choose its sense. */
+  isBare?: boolean;
 }
 
 /** The part of speech that the line gives it; a phrase has its first sense's. */

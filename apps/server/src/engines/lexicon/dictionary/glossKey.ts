@@ -12,6 +12,6 @@ export function glossKey(gloss: string): string {
     .replace(/[-_]/g, ' ')
     .replace(/[^a-z0-9' ]/g, '')
     .trim()
-    .replace(/^(?:to be|to|an?|the) (?=.)/, '');
+    .replace(/^(?:to be|to|be|an?|the) (?=.)/, '');
   return (bare.replace(STAND_IN, '').trim() || bare).replace(/ +/g, ' ');
 }

@@ -58,8 +58,13 @@ export function load(job: ImportJob): EngineMethods {
     database.transaction(() => {
       const edict = new TextDecoder('euc-jp').decode(readFileSync(job.edictPath));
       insertEntries(database, 'ja', parseEdict(edict, readWordFrequency(read(job.vocabularyPath))));
-      insertEntries(database, 'zh', parseCedict(read(job.cedictPath), read(job.jiebaPath)));
-      insertEntries(database, 'en', readWordnet());
+      const english = readWordnet();
+      insertEntries(database, 'en', english);
+      const classes = new Map(english.map(({ headword, senses }) => [headword, senses[0]!.pos[0]]));
+      const chinese = parseCedict(read(job.cedictPath), read(job.jiebaPath), (word) =>
+        classes.get(word),
+      );
+      insertEntries(database, 'zh', chinese);
     })();
     database.close();
     renameSync(unfinished, job.path);

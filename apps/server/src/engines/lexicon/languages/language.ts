@@ -17,8 +17,8 @@ export interface Language {
   inflectionOf(word: Word): GrammarPoint | undefined;
   /** Whether a sentence asks something by its word order alone. */
   opensQuestion(words: Word[]): boolean;
-  /** The smaller words inside a long one. */
-  innerWords(word: Word): Word[];
+  /** The smaller words inside a long one; when forced, even where they explain it poorly. */
+  innerWords(word: Word, isForced: boolean): Word[];
 }
 
 export type Languages = Record<Lang, Language>;

@@ -13,7 +13,7 @@ import { partOfSpeechOf, type Term } from '../terms';
 import { inflect } from './inflect';
 
 const MAX_WORDS: Record<Lang, number> = { en: 3, ja: 2, zh: 2 };
-const MAX_PARAPHRASE_WORDS = 4;
+const MAX_PARAPHRASE_WORDS = 2;
 const MAX_NEAR_TIE = 1.5;
 const MAX_RIVALS = 2;
 /** A second word is shown where it scores nearly as well as the first. */
@@ -86,15 +86,16 @@ export class Wording {
 
   /**
    * The words of a sense's English gloss, one by one, for a sense that has no word of its own.
-   * An idiom gets none, since its gloss is apt to be an idiom too.
+   * A long gloss would give a jumble, and an idiom's is apt to be an idiom too, so those give none.
    */
   async paraphrase(reading: Reading, readerLang: Lang): Promise<string[]> {
-    if (isIdiom(reading.entry)) return [];
     const gloss = withoutAsides(englishWords(reading)[0] ?? '');
     const { line, terms } = this.reader.readLine(gloss, 'en');
     const telling = terms.filter((term) => TELLING.includes(partOfSpeechOf(term)));
+    if (isIdiom(reading.entry) || reading.sense.definition || telling.length > MAX_PARAPHRASE_WORDS)
+      return [];
     const words: string[] = [];
-    for (const term of telling.slice(0, MAX_PARAPHRASE_WORDS)) {
+    for (const term of telling) {
       const [word] = (await this.sensesOf(term, line, readerLang))[0]?.words ?? [];
       if (word) words.push(this.inflected(word, term, readerLang));
     }
@@ -122,6 +123,7 @@ export class Wording {
     const { sense, entry } = reading;
     const { lang } = line;
     const isMadeVerb =
+      !term.isBare &&
       lang === 'ja' &&
       partOfSpeechOf(term) === 'verb' &&
       entry.wordClass === 'vs' &&

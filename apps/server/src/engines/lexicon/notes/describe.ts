@@ -1,6 +1,7 @@
 import type { DictionaryNotes, Lang, TranslateResponse } from '@lts/protocol';
 
 import { isIdiom } from '../dictionary/entry';
+import { glossKey } from '../dictionary/glossKey';
 import { openUp } from '../openUp';
 import { isTerm } from '../parts';
 import type { Passage } from '../Reader';
@@ -19,7 +20,8 @@ function toneOf({ parts }: Passage, meant: WordedSense | undefined, readerLang: 
     ...parts.flatMap(({ grammar }) => grammar?.tone ?? []),
   ];
   // A polite ending sets the tone of the whole, whatever is shortened before it.
-  const kept = all.filter((usage) => usage !== 'casual' || !all.includes('polite'));
+  const isRespectful = all.includes('polite') || all.includes('honorific');
+  const kept = all.filter((usage) => usage !== 'casual' || !isRespectful);
   const tones = [...new Set(kept)].flatMap((usage) => TONES[usage]?.[readerLang] ?? []);
   return tones.length > 0 ? tones : [NEUTRAL_TONE[readerLang]];
 }
@@ -36,12 +38,15 @@ function literalOf({ entry, sense }: WordedSense, pieces: Piece[], readerLang: L
 
 /** Each later sense that has words of its own. */
 function otherSenses([meant, ...others]: WordedSense[], readerLang: Lang): string[] {
-  const shown = new Set(meant?.words);
+  const keyOf = readerLang === 'en' ? glossKey : String;
+  const shown = new Set(meant?.words.map(keyOf));
   return others.flatMap(({ words }) => {
-    const isNew = words.length > 0 && !shown.has(words[0]!);
-    const own = words.filter((word) => !shown.has(word)).slice(0, readerLang === 'en' ? 2 : 1);
-    if (isNew) own.forEach((word) => shown.add(word));
-    return isNew ? own.join(LIST_SEPARATOR[readerLang]) : [];
+    if (!words[0] || shown.has(keyOf(words[0]))) return [];
+    const own = words
+      .filter((word) => !shown.has(keyOf(word)))
+      .slice(0, readerLang === 'en' ? 2 : 1);
+    own.forEach((word) => shown.add(keyOf(word)));
+    return own.join(LIST_SEPARATOR[readerLang]);
   });
 }
 
@@ -88,7 +93,7 @@ export async function describe(
   const term = passage.terms.length === 1 ? passage.terms[0] : undefined;
   const senses = term ? await wording.sensesOf(term, passage.line, readerLang, MAX_SENSES) : [];
   const [meant] = senses;
-  const opened = term ? openUp(passage, term) : passage;
+  const opened = term ? openUp(passage, term, meant?.words.length === 0) : passage;
   const pieces = await piecesOf(opened, readerLang, wording);
   const notes: DictionaryNotes = {
     headword:
@@ -114,13 +119,12 @@ export async function describe(
       gloss: numbered([notes.sense, ...notes.otherSenses]),
     };
   }
-  // The reader's dictionary has no word for this sense, so its English gloss is taken word by word.
-  const paraphrase = meant ? await wording.paraphrase(meant, readerLang) : [];
-  const roughly = paraphrase.length > 0 ? `≈ ${paraphrase.join(' + ')}` : '';
-  if (meant)
-    notes.sense = `${roughly}（${IN_ENGLISH[readerLang]}${englishWords(meant).join('; ')}）`;
-  const words = roughly
-    ? { text: roughly, gloss: roughly }
-    : await wordByWord(opened, pieces, readerLang, wording);
-  return { ...answer, ...words, isWordByWord: true };
+  const words = await wordByWord(opened, pieces, readerLang, wording);
+  if (!meant) return { ...answer, ...words, isWordByWord: true };
+  // The reader's dictionary has no word for the whole, so the English sense is kept beside the rest.
+  notes.sense = IN_ENGLISH[readerLang] + englishWords(meant).join('; ');
+  if (pieces.some((piece) => piece.meaning)) return { ...answer, ...words, isWordByWord: true };
+  const paraphrase = (await wording.paraphrase(meant, readerLang)).join(' + ');
+  const gloss = paraphrase ? `≈ ${paraphrase}` : words.gloss;
+  return { ...answer, text: paraphrase ? gloss : notes.sense, gloss, isWordByWord: true };
 }

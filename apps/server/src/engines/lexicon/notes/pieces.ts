@@ -31,7 +31,7 @@ async function termPiece(
 ): Promise<Pick<Piece, 'meaning' | 'grammar'>> {
   const { words, grammar } = term.part;
   // The piece is the bare word, since what is done to it has pieces of its own.
-  const [meant] = await wording.sensesOf({ ...term, effects: [] }, line, readerLang);
+  const [meant] = await wording.sensesOf({ ...term, isBare: true }, line, readerLang);
   const own = partOfSpeechOf({ ...term, effects: [] });
   const isOwnFirm = line.lang === 'ja' && meant?.sense.pos.includes(own);
   const pos = isOwnFirm ? own : (meant?.sense.pos[0] ?? own);

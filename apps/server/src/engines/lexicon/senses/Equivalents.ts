@@ -8,14 +8,13 @@ import { glossKey } from '../dictionary/glossKey';
 import { senseText } from './chooseSense';
 import type { Embedder } from './Embedder';
 import { classFit, type Reading, unlikeliness } from './likelySenses';
-import { isFairMatch } from './isFairMatch';
-import { type Keys, keysOf, overlapOf } from './overlap';
+import { isFairMatch, WEAK_OVERLAP } from './isFairMatch';
+import { type Keys, keysOf, nearnessOf, overlapOf, tellingWords } from './overlap';
 
 const MAX_FINALISTS = 5;
 /** A candidate that starts further behind than this cannot catch up. */
 const MAX_HANDICAP = 2.5;
 const MAX_SEARCH_WORDS = 8;
-const SMALL_WORD = /^(?:an?|the|to|of|in|on|at|for|with|and|or|by|be|is|as|up|etc|eg|one|that|it)$/;
 const DENIAL = /\b(?:no|not|never|cannot|can't|without|unable)\b/;
 
 /** Fitted to how translators put such words in parallel text, then tempered by reading results. */
@@ -24,7 +23,8 @@ const WORTH = {
   commonness: 4.5,
   wordClass: 1.2,
   unlikely: -1.3,
-  sharedCharacters: 2,
+  sharedCharacters: 1.5,
+  sameCharacters: 1.8,
   oneCharacter: -1.2,
   loanword: 0.6,
   likeWord: 3.5,
@@ -44,6 +44,7 @@ export interface Search {
 /** A word in the reader's language that may say the same. */
 export interface Candidate {
   entry: Entry;
+  sense: Sense;
   overlap: number;
   score: number;
 }
@@ -55,21 +56,24 @@ function kanjiOf(word: string): string[] {
 }
 
 function candidateOf(entry: Entry, keys: Keys, { reading, pos, lang, target }: Search): Candidate {
-  const { overlap, sense } = overlapOf(entry, keys);
+  const exact = overlapOf(entry, keys);
+  const { overlap } = exact;
+  const { nearness, sense } = overlap > 0 ? { ...exact, nearness: 0 } : nearnessOf(entry, keys);
   const own = lang === target ? [] : kanjiOf(reading.entry.headword);
   const theirs = own.length > 0 ? kanjiOf(entry.headword) : [];
   const shared = own.filter((kanji) => theirs.includes(kanji)).length;
   const score =
-    WORTH.overlap * overlap +
+    WORTH.overlap * (overlap + nearness) +
     WORTH.commonness * entry.commonness +
     WORTH.wordClass * (pos === 'verb' && entry.wordClass === 'vs' ? 1 : classFit(pos, sense)) +
     WORTH.unlikely * (unlikeliness(sense) + Number(sense.pos.includes('name') && pos !== 'name')) +
     (WORTH.sharedCharacters * shared) / Math.max(own.length, theirs.length, 1) +
+    WORTH.sameCharacters * Number(overlap > 0.5 && own.length > 1 && own.join() === theirs.join()) +
     WORTH.oneCharacter * Number(entry.headword.length === 1 && own.length !== 1) +
     (/^[ァ-ー]+$/.test(entry.headword)
       ? (pos === 'noun' ? Number(isCommon(entry)) : -2) * WORTH.loanword
       : 0);
-  return { entry, overlap, score };
+  return { entry, sense, overlap, score };
 }
 
 const byScore = (a: Candidate, b: Candidate): number => b.score - a.score;
@@ -133,12 +137,14 @@ export class Equivalents {
       .slice(0, MAX_FINALISTS)
       .filter(({ score }) => score > ranked[0]!.score - MAX_HANDICAP);
     if (finalists.length === 0) return [];
-    const unglossed = finalists.filter(({ overlap, entry }) => overlap === 0 || isIdiom(entry));
+    const unglossed = finalists.filter(
+      ({ overlap, entry }) => context && (overlap < WEAK_OVERLAP || isIdiom(entry)),
+    );
     const [sense, word, ...vectors] = await this.embedder.dictionaryWords([
       senseText(reading),
       reading.entry.headword,
       ...finalists.map(({ entry }) => entry.headword),
-      ...unglossed.map(({ entry }) => senseText({ sense: entry.senses[0]! })),
+      ...unglossed.map(senseText),
     ]);
     const glossVectors = vectors.slice(finalists.length);
     const fair = finalists.flatMap((candidate, at) => {
@@ -165,9 +171,9 @@ export class Equivalents {
   }
 
   private alike({ reading: { sense, entry }, lang, target }: Search): Entry[] {
-    const words = (lang === 'en' ? [entry.headword, ...sense.glosses] : sense.glosses)
-      .flatMap((gloss) => glossKey(gloss).split(' '))
-      .filter((word) => word && !SMALL_WORD.test(word));
+    const words = (lang === 'en' ? [entry.headword, ...sense.glosses] : sense.glosses).flatMap(
+      tellingWords,
+    );
     return this.dictionary.glossedLike(target, words.slice(0, MAX_SEARCH_WORDS));
   }
 }

@@ -24,8 +24,9 @@ const SELDOM_MEANT: Partial<Record<Usage, number>> = {
 };
 
 /** Taggers are surest of English, and a Chinese word's class is only a guess. */
-const PART_OF_SPEECH_WORTH: Record<Lang, number> = { en: 3.2, ja: 1.5, zh: 0.5 };
-const PHRASEBOOK_WORTH = 2;
+const PART_OF_SPEECH_WORTH: Record<Lang, number> = { en: 3.2, ja: 1.5, zh: 0.9 };
+/** WordNet's senses repeat the phrasebook's, and are carried into other languages less surely. */
+const PHRASEBOOK_WORTH: Record<Lang, number> = { en: 3, ja: 2, zh: 2 };
 const NEAR_CLASSES: Partial<Record<PartOfSpeech, PartOfSpeech[]>> = {
   noun: ['adjective', 'adverb', 'pronoun', 'other'],
   name: ['noun'],
@@ -62,7 +63,8 @@ export function likelySenses(term: Term, lang: Lang): Reading[] {
           : 0.5 * Math.log((sense.uses + 1) / (mostUses + 1)) - 0.5 * Math.log1p(rank);
       const fit = isPhrase ? 0 : PART_OF_SPEECH_WORTH[lang] * classFit(pos, sense);
       const strayName = sense.pos.includes('name') && pos !== 'name' ? 2 : 0;
-      const known = (sense.equivalents ? PHRASEBOOK_WORTH : 0) + Number(sense.isSetPhrase ?? false);
+      const known =
+        (sense.equivalents ? PHRASEBOOK_WORTH[lang] : 0) + Number(sense.isSetPhrase ?? false);
       const score = 3 * entry.commonness + order + fit + known - strayName - unlikeliness(sense);
       return { entry, sense, score };
     });

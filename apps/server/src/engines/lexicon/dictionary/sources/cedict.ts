@@ -2,6 +2,7 @@ import type { PartOfSpeech } from '@lts/protocol';
 import { convert } from 'pinyin-pro';
 
 import type { Sense, SourceEntry, Usage } from '../entry';
+import { glossKey } from '../glossKey';
 
 type Row = [traditional: string, simplified: string, pinyin: string, meanings: string | string[]];
 
@@ -10,6 +11,9 @@ interface CorpusWord {
   count: number;
   tag: string;
 }
+
+/** An English word's usual part of speech. */
+type ClassOf = (word: string) => PartOfSpeech | undefined;
 
 const COMMONEST_COUNT = 100_000;
 const CITED_WORD = /(?:[^\s|(:,]+\|)?([^\s|[(:,]+)\[[^\]]*\]/g;
@@ -77,16 +81,24 @@ function readCorpus(text: string): Map<string, CorpusWord> {
   return new Map(rows.map(([word = '', count, tag = '']) => [word, { count: Number(count), tag }]));
 }
 
-/** CC-CEDICT names no parts of speech, so they come from the gloss's shape and the corpus's tag. */
-function partOfSpeech(gloss: string, pinyin: string, tag = ''): PartOfSpeech {
+/** CC-CEDICT names no parts of speech, so they come from the gloss and the corpus's tag. */
+function partOfSpeech(gloss: string, pinyin: string, tag: string, classOf: ClassOf): PartOfSpeech {
   if (/^[A-Z]/.test(pinyin)) return 'name';
   if (/^\(?classifier /.test(gloss)) return 'suffix';
   if (/\bparticle\b|\bmarker\b/.test(gloss)) return 'particle';
   if (/^(?:\([^)]*\) )?to /.test(gloss)) return 'verb';
-  return PARTS_OF_SPEECH[tag.charAt(0)] ?? 'noun';
+  const words = glossKey(gloss).split(' ');
+  const english = classOf(words.join(' ')) ?? (words.length === 2 ? classOf(words[1]!) : undefined);
+  const isDescriptive = english === 'adjective' || english === 'adverb';
+  const described = isDescriptive && !/^n(?![rst])/.test(tag) ? english : undefined;
+  return PARTS_OF_SPEECH[tag.charAt(0)] ?? described ?? 'noun';
 }
 
-function toEntry([, headword, pinyin, meanings]: Row, word?: CorpusWord): SourceEntry {
+function toEntry(
+  [, headword, pinyin, meanings]: Row,
+  word: CorpusWord | undefined,
+  classOf: ClassOf,
+): SourceEntry {
   const senses: Sense[] = [];
   const labelsOf = (text: string): Usage[] =>
     [...text.matchAll(LABEL)].flatMap(([, label = '']) => USAGES[label] ?? []);
@@ -101,7 +113,11 @@ function toEntry([, headword, pinyin, meanings]: Row, word?: CorpusWord): Source
     }
     if (!glosses[0]) continue;
     const usage = [...new Set([...shared, ...labelsOf(item)])];
-    senses.push({ glosses, pos: [partOfSpeech(glosses[0], pinyin, word?.tag)], usage });
+    senses.push({
+      glosses,
+      pos: [partOfSpeech(glosses[0], pinyin, word?.tag ?? '', classOf)],
+      usage,
+    });
   }
   return {
     headword,
@@ -121,11 +137,15 @@ function toEntry([, headword, pinyin, meanings]: Row, word?: CorpusWord): Source
  * Gives CC-CEDICT's entries, weighed by jieba's word counts, and an entry with no senses for each
  * name that only jieba knows.
  */
-export function parseCedict(cedictModule: string, jiebaWords: string): SourceEntry[] {
+export function parseCedict(
+  cedictModule: string,
+  jiebaWords: string,
+  classOf: ClassOf,
+): SourceEntry[] {
   const json = cedictModule.slice(cedictModule.indexOf('{'), cedictModule.lastIndexOf('}') + 1);
   const { all: rows } = JSON.parse(json) as { all: Row[] };
   const corpus = readCorpus(jiebaWords);
-  const entries = rows.map((row) => toEntry(row, corpus.get(row[1])));
+  const entries = rows.map((row) => toEntry(row, corpus.get(row[1]), classOf));
   const defined = new Map(
     entries.filter(({ senses }) => senses.length > 0).map((entry) => [entry.headword, entry]),
   );
@@ -136,6 +156,6 @@ export function parseCedict(cedictModule: string, jiebaWords: string): SourceEnt
   });
   const names = [...corpus]
     .filter(([word, { tag }]) => NAME_TAG.test(tag) && word.length > 1 && !defined.has(word))
-    .map(([word, found]) => toEntry([word, word, '', []], found));
+    .map(([word, found]) => toEntry([word, word, '', []], found, classOf));
   return [...entries.filter(({ senses }) => senses.length > 0), ...names];
 }

@@ -65,11 +65,11 @@ function isTag(tag: string): boolean {
   );
 }
 
-function splitTags(field: string): { tags: string[]; gloss: string } {
+function peelLabels(field: string): { tags: string[]; gloss: string } {
   const match = LEADING_TAGS.exec(field);
   const tags = match?.[1]?.split(',');
   if (!match || !tags?.every(isTag)) return { tags: [], gloss: field };
-  const rest = splitTags(field.slice(match[0].length));
+  const rest = peelLabels(field.slice(match[0].length));
   return { tags: [...tags, ...rest.tags], gloss: rest.gloss };
 }
 
@@ -87,7 +87,7 @@ function parseLine(line: string): Spelling | null {
   const senses: Sense[] = [];
   const allTags: string[] = [];
   let literal: string | undefined;
-  for (const { tags, gloss } of fields.filter((field) => field !== '(P)').map(splitTags)) {
+  for (const { tags, gloss } of fields.filter((field) => field !== '(P)').map(peelLabels)) {
     allTags.push(...tags);
     const pos = tags.flatMap((tag) => lookUpTag(PARTS_OF_SPEECH, tag) ?? []);
     if (pos.length > 0 || senses.length === 0 || tags.some((tag) => /^\d+$/.test(tag))) {

@@ -9,7 +9,21 @@ import { segment } from './segment';
 import { classify, splitChinese } from './splitChinese';
 
 const SHORTEST_COMPOUND = 3;
+const BETWEEN_VERB_AND_OBJECT = /^(?=.)[了过着]?(?:个|[我你他她]们?的?)?$/;
 const ASPECT_MARKER = /^[了过着个]$/;
+
+/** A verb and its object with something between them: 见过面, 放我鸽子. */
+function partedVerb(run: Word[], vocabulary: Vocabulary): Entry[] {
+  const [verb, object, between] = [run[0]!, run.at(-1)!, joined(run.slice(1, -1))];
+  if (verb.pos !== 'verb' || object.pos !== 'noun' || !BETWEEN_VERB_AND_OBJECT.test(between))
+    return [];
+  return vocabulary
+    .find('zh', verb.text + object.text)
+    .filter(
+      (entry) =>
+        entry.senses[0]?.pos.includes('verb') && (ASPECT_MARKER.test(between) || isIdiom(entry)),
+    );
+}
 
 function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary): Entry[] {
   // 还可以 is "not bad", but 还可以去 is "can also go".
@@ -23,20 +37,22 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
   const entries = vocabulary.find('zh', joined(run)).filter(({ senses }) => senses.length > 0);
   if (entries.length === 0 && isName(run, vocabulary)) return [nameEntry(run)];
   if (run.length === 1) return preferring(entries, ({ reading }) => reading === run[0]!.reading);
-  // A verb that is split by its aspect marker, as in 见过面.
-  if (run.length === 3 && run[0]!.pos === 'verb' && ASPECT_MARKER.test(run[1]!.text)) {
-    const whole = vocabulary.find('zh', run[0]!.text + run[2]!.text);
-    const isVerb = (entry: Entry): boolean => entry.senses[0]?.pos.includes('verb') ?? false;
-    if (entries.length === 0 && run[2]!.pos === 'noun') return whole.filter(isVerb);
-  }
+  const parted = entries.length === 0 ? partedVerb(run, vocabulary) : [];
+  if (parted.length > 0) return parted;
   // The segmenter has weighed every listed word already, and passed over the others.
   const isLong = joined(run).length >= SHORTEST_COMPOUND;
   return entries.filter((entry) => isFromPhrasebook(entry) || isIdiom(entry) || isLong);
 }
 
-function innerWords(word: Word, dictionary: Dictionary, vocabulary: Vocabulary): Word[] {
+function innerWords(
+  word: Word,
+  isForced: boolean,
+  dictionary: Dictionary,
+  vocabulary: Vocabulary,
+): Word[] {
   const syllables = word.reading.split(' ');
-  const isCompound = syllables.length >= SHORTEST_COMPOUND || /^[不没]./.test(word.text);
+  const isCompound =
+    syllables.length >= (isForced ? 2 : SHORTEST_COMPOUND) || /^[不没]./.test(word.text);
   if (!isCompound || word.pos === 'name') return [];
   if (word.text.length !== word.end - word.start || word.text.endsWith('儿')) return [];
   let end = word.start;
@@ -45,7 +61,7 @@ function innerWords(word: Word, dictionary: Dictionary, vocabulary: Vocabulary):
   const isPlain = (text: string): boolean =>
     text.length > 1 || vocabulary.find('zh', text).some(isFromPhrasebook) || /[不没]/.test(text);
   const hasImage = dictionary.find('zh', word.text).some((entry) => entry.literal);
-  if (!hasImage && !isPlain(texts[0]!) && syllables.length > 2) return [];
+  if (!isForced && !hasImage && !isPlain(texts[0]!) && syllables.length > 2) return [];
   return texts.map((text) => {
     const reading = syllables.splice(0, [...text].length).join(' ');
     const piece = { ...word, text, base: text, lemma: text, reading };
@@ -64,6 +80,6 @@ export function loadChinese(dictionary: Dictionary, vocabulary: Vocabulary): Lan
     grammarBinds: 'next',
     inflectionOf: () => undefined,
     opensQuestion: () => false,
-    innerWords: (word) => innerWords(word, dictionary, vocabulary),
+    innerWords: (word, isForced) => innerWords(word, isForced, dictionary, vocabulary),
   };
 }

@@ -46,6 +46,7 @@ export function classify(
   const isCounted =
     previous && (NUMERAL.test(previous.text) || /^[这那哪几每]$/.test(previous.text));
   if (isCounted && classes.includes('suffix')) return 'suffix';
+  if (previous?.text === '的' && classes.includes('noun')) return 'noun';
   const tag = entries[0]?.wordClass ?? '';
   if (tag.startsWith('v') && classes.includes('verb')) return 'verb';
   if (tag.startsWith('n') && classes.includes('noun')) return 'noun';
