@@ -1,7 +1,7 @@
 /** Name, maker and licence. These are proper names, so they are the same in every language. */
 export const credits = {
   models: [
-    ['Whisper', 'OpenAI', 'MIT'],
+    ['Whisper', 'OpenAI', 'Apache-2.0'],
     ['Silero VAD', 'Silero Team', 'MIT'],
     ['paraphrase-multilingual-MiniLM-L12-v2', 'Sentence Transformers', 'Apache-2.0'],
     ['Kokoro-82M', 'hexgrad', 'Apache-2.0'],
@@ -28,6 +28,7 @@ export const credits = {
     ['Expo, React Native, React', '650 Industries, Meta', 'MIT'],
     ['ts-fsrs', 'Open Spaced Repetition', 'MIT'],
     ['ONNX Runtime', 'Microsoft', 'MIT'],
+    ['idb-keyval, crc-32', 'Jake Archibald, SheetJS', 'Apache-2.0'],
     ['llama.cpp, node-llama-cpp', 'Open source', 'MIT'],
     ['Lindera, pinyin-pro, winkNLP, Rough.js, Pitchy', 'Open source', 'MIT'],
     ['sharp, libvips', 'Open source', 'Apache-2.0, LGPL-3.0'],
