@@ -8,6 +8,8 @@ const WRITTEN_TABLE = /\b(?:INTO|UPDATE|DELETE\s+FROM)\s+(\w+)/;
 
 export async function openStore(sql: Sql): Promise<Store> {
   await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  // 32 MB. With the default 2 MB, a large write spills its index pages to disk again and again.
+  await sql.execAsync('PRAGMA cache_size = -32000');
   await applyMigrations(sql);
 
   const listeners = new Set<(changed: ReadonlySet<TableName>) => void>();

@@ -1,4 +1,10 @@
-import { firstPageLength, MAX_SYNC_RECORD_BYTES, type SyncRecord } from '@lts/protocol';
+import {
+  firstPageLength,
+  MAX_SYNC_RECORD_BYTES,
+  type SyncRecord,
+  type SyncRequest,
+  type SyncResponse,
+} from '@lts/protocol';
 
 import { syncKeyOf } from '@/domain/account/recoveryCode';
 import { type Backend, BackendError } from '@/domain/ports/backend';
@@ -13,6 +19,7 @@ import { readCardRecords } from './readCardRecords';
 import { type OpenedPage, openPage, sealRecord } from './sealedRecords';
 
 const CARDS_PER_UPLOAD = 200;
+const CARDS_PER_COMMIT = 1500;
 
 interface Channel {
   backend: Backend;
@@ -84,7 +91,22 @@ async function applyPage(tables: Tables, page: OpenedPage): Promise<void> {
   await tables.unsentCards.remove([...same, ...deletedIds]);
 }
 
-/** Runs until this device and the server hold the same. Each page is one transaction. */
+/** Joins pages, since each commit rewrites most of the indexes. Null where the server has lost records. */
+async function exchange(backend: Backend, request: SyncRequest): Promise<SyncResponse | null> {
+  try {
+    let answer = await backend.sync(request);
+    while (answer.hasMore && answer.changes.length < CARDS_PER_COMMIT) {
+      const next = await backend.sync({ cursor: answer.cursor, changes: [] });
+      answer = { ...next, isStored: false, changes: [...answer.changes, ...next.changes] };
+    }
+    return answer;
+  } catch (error) {
+    if (error instanceof BackendError && error.code === 'sync_rewound') return null;
+    throw error;
+  }
+}
+
+/** Runs until this device and the server hold the same. It can be cut off anywhere. */
 export async function syncDeck(services: Services): Promise<void> {
   const { store, profile } = services;
   const channel = await openChannel(services);
@@ -102,10 +124,7 @@ export async function syncDeck(services: Services): Promise<void> {
     if (isCaughtUp && upload.revisions.length === 0) return;
     // One card with a history past the server's limit must not hold up the rest.
     const changes = upload.changes.filter(({ body }) => body.length <= MAX_SYNC_RECORD_BYTES);
-    const answer = await backend.sync({ cursor: state.cursor, changes }).catch((error: unknown) => {
-      if (error instanceof BackendError && error.code === 'sync_rewound') return null;
-      throw error;
-    });
+    const answer = await exchange(backend, { cursor: state.cursor, changes });
     const page = await openPage(seal, answer?.changes ?? []);
 
     isCaughtUp = await store.write(async (tables) => {
