@@ -4,17 +4,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type TestContext, test } from 'node:test';
 
-import { decodeWav, encodeWav, type Lang, SAMPLE_RATE_HZ, type SessionMode } from '@lts/protocol';
+import { encodeWav, type Lang, SAMPLE_RATE_HZ, type SessionMode } from '@lts/protocol';
 import { chromium, expect, type Page } from '@playwright/test';
 
-import { toMono, toPcm16 } from '@/domain/audio/pcm';
-import { Resampler } from '@/domain/audio/Resampler';
 import type { Segment } from '@/domain/sessions/session';
 
-import type { Voice } from '../../apps/server/src/engines/engines';
 import { readSettings } from '../../apps/server/src/settings';
 import { startServer } from '../../apps/server/src/startServer';
-import { joined, lengthMs, readClips, silence } from '../../bench/speech/clips';
+import { clipOf } from '../../apps/server/tests/real-engines/support/spokenClips';
+import { joined, lengthMs, silence } from '../../bench/speech/clips';
 import { errorPercent } from '../../bench/speech/errorRate';
 import { WEB_DIR } from '../../scripts/paths';
 import { onboard } from '../support/app';
@@ -22,31 +20,8 @@ import { CONTEXT_OPTIONS, launchOptions } from '../support/browser';
 import { queryDevice } from '../support/deviceDatabase';
 import { startListening, stopListening } from '../support/listening';
 
-const SENTENCES: Record<Lang, string[]> = {
-  ja: ['明日の会議は午後から始まります。', '駅の近くに新しい店ができました。'],
-  zh: ['我们下个星期一起去北京开会。', '今天的天气比昨天好多了。'],
-  en: ['Please send me the report before Friday.', 'The train leaves early in the morning.'],
-};
 /** A fault in capture or resampling lands far above this, and a hard clip does not. */
 const MAX_ERROR_PERCENT = 40;
-
-/** The language's clip of this number, from the clips folder if one was given, else from the voice. */
-async function clipOf(voice: Voice, lang: Lang, number: number) {
-  if (process.env.CLIPS_DIR) {
-    const clips = readClips(process.env.CLIPS_DIR).filter(
-      (clip) => clip.lang === lang && lengthMs(clip.samples) < 6000,
-    );
-    return { ...clips[number], lang };
-  }
-  await expect.poll(() => voice.state(), { timeout: 600_000 }).toBe('ready');
-  const text = SENTENCES[lang][number];
-  const { samples, sampleRate } = decodeWav(await voice.speak({ phrase: text, lang }));
-  return {
-    lang,
-    text,
-    samples: toPcm16(new Resampler(sampleRate, SAMPLE_RATE_HZ).push(toMono(samples))),
-  };
-}
 
 test('speech played into the browser’s microphone, with no text model', async (suite) => {
   const folder = await mkdtemp(join(tmpdir(), 'listen-'));

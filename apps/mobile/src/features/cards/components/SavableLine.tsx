@@ -70,8 +70,9 @@ export const SavableLine = memo(function SavableLine({
         {...activatedBy(() => select(segment, segment.suggested))}
         className="min-w-0 flex-1 flex-row flex-wrap items-center pt-1"
       >
-        {pieces.map((piece) => (
-          <LineWord key={piece.start} segment={segment} piece={piece} selected={selected} />
+        {pieces.map((piece, place) => (
+          // By place, so that a recycled row reuses its words' views.
+          <LineWord key={place} segment={segment} piece={piece} selected={selected} />
         ))}
       </View>
       <RoundButton

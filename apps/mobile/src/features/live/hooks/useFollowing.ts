@@ -18,7 +18,7 @@ export function useFollowing(
   isHeld = false,
 ): Following {
   const [isFollowing, setFollowing] = useState(true);
-  const lastOffset = useRef(0);
+  const last = useRef({ offset: 0, height: 0 });
   const isPinned = isFollowing && !isHeld;
 
   function keepUp(): void {
@@ -34,11 +34,13 @@ export function useFollowing(
       onLayout: keepUp,
       onContentSizeChange: keepUp,
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        // New lines move the end away too, so only a move upwards counts as leaving it.
-        const fromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-        if (fromEnd <= NEAR_END_PX) setFollowing(true);
-        else if (contentOffset.y < lastOffset.current) setFollowing(false);
-        lastOffset.current = contentOffset.y;
+        const now = { offset: contentOffset.y, height: contentSize.height };
+        // Lines that come and go move the offset too; only the reader moves it in an unchanged list.
+        const isReadingBack =
+          now.height === last.current.height && now.offset < last.current.offset;
+        if (now.height - layoutMeasurement.height - now.offset <= NEAR_END_PX) setFollowing(true);
+        else if (isReadingBack) setFollowing(false);
+        last.current = now;
       },
     },
   };
