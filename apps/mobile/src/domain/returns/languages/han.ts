@@ -27,3 +27,15 @@ export function isOtherHanWord(phrase: Analysis, line: Analysis, range: Range): 
   if (heard.length === 2) return !gapBefore(line, heard[1]!.from);
   return word.text.length === 1 && heard[0]?.pos === 'name' && word.pos !== 'name';
 }
+
+function isSubsequence(few: string[], many: string[]): boolean {
+  let found = 0;
+  for (const item of many) if (item === few[found]) found++;
+  return found === few.length;
+}
+
+/** Whether one text is the other with some of its kanji left as kana. */
+export function agreeInKanji(a: string, b: string): boolean {
+  const [ofA, ofB] = [hanOf(a), hanOf(b)];
+  return isSubsequence(ofA, ofB) || isSubsequence(ofB, ofA);
+}

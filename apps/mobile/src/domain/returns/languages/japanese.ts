@@ -1,12 +1,13 @@
 import { type Analysis, gapBefore, type Range, type Word, wordAt, wordsIn } from '../analysis';
 import { crossesPause } from '../boundaries';
-import { hanOf, isAllHan, isOtherHanWord, isPartOfCompound } from './han';
+import { agreeInKanji, hanOf, isAllHan, isOtherHanWord, isPartOfCompound } from './han';
 import { conjugation } from './japaneseConjugation';
 import type { LanguageRules, RespelledText } from './languageRules';
 
 const DRAWL = /^[ーぁぃぅぇぉっ]+$/;
 const KATAKANA = /[ァ-ヺｦ-ﾝ]/;
 const PARTICLE = /^[にとのな]$/;
+const NUMERALS = /^[\d一二三四五六七八九十百千万何数]+/;
 const HONORIFIC = /^[おご御]$/;
 /** Kana this long spell one thing only, however they are split into words. */
 const UNMISTAKABLE_KANA = 5;
@@ -21,6 +22,11 @@ function standsInside(word: Word, part: Range): boolean {
   const after = word.text.slice(part.to - word.from);
   if (HONORIFIC.test(before) && !after) return hanOf(word.text.slice(1)).length > 0;
   if (!before && DRAWL.test(after)) return !KATAKANA.test(word.written);
+  const length = part.to - part.from;
+  // A counter of one kanji is another word (本 in 三本); 時間 and セット are themselves.
+  if (word.pos === 'number')
+    return !after && length > 1 && before === NUMERALS.exec(word.text)?.[0];
+  if (!before && PARTICLE.test(after) && length >= UNMISTAKABLE_KANA) return true;
   if (!isPartOfCompound(word, part)) return false;
   // Other kana that follow are the word's own ending: 本当 is in 本当に, but 大人 not in 大人しい.
   return (!before && PARTICLE.test(after)) || isAllHan(before.slice(-1) + after.slice(0, 1));
@@ -86,18 +92,6 @@ function inKana({ words }: Analysis): RespelledText {
     isSolid,
     place: ({ from, to }) => ({ from: owners[from]!.from, to: owners[to - 1]!.to }),
   };
-}
-
-function isSubsequence(few: string[], many: string[]): boolean {
-  let found = 0;
-  for (const item of many) if (item === few[found]) found++;
-  return found === few.length;
-}
-
-/** Whether one text is the other with some of its kanji left as kana. */
-function agreeInKanji(a: string, b: string): boolean {
-  const [ofA, ofB] = [hanOf(a), hanOf(b)];
-  return isSubsequence(ofA, ofB) || isSubsequence(ofB, ofA);
 }
 
 /** The two are read alike. Homophones abound, so that alone proves little. */

@@ -1,4 +1,5 @@
 import { type Analysis, gapBefore, type Word, wordAt } from '../analysis';
+import { agreeInKanji } from './han';
 import type { Inflection } from './languageRules';
 
 /** Politeness, tense, negation and the like: any of these may take another's place. */
@@ -63,15 +64,13 @@ function core(words: Word[]): Word[] {
   return words.slice(0, length);
 }
 
-/** A verb's stem with no ending is often a noun, or part of one: 初売り, 置き場所, いい感じです. */
+/** A verb's stem with no ending is often part of another word: 初売り, 置き場所, 流し見る. */
 function isStemAsNoun(stem: Word, line: Analysis): boolean {
   const after = wordAt(line, stem.to);
   if (stem.pos !== 'verb' || !after || isPlainEnding(after, stem)) return false;
   if (DICTIONARY_FORM.test(stem.text) || gapBefore(line, after.from)) return false;
   if (MEANINGFUL_ENDINGS.has(after.lemma)) return false;
-  if (NOUN_PARTS.has(after.pos) || AFTER_NOUN.test(after.text)) return true;
-  // A lone kana before another verb is the particle で, mistagged.
-  if (stem.text === 'で') return after.pos === 'verb';
+  if (NOUN_PARTS.has(after.pos) || after.pos === 'verb' || AFTER_NOUN.test(after.text)) return true;
   // 見に行く has a verb; 初売りに has none.
   const before = wordAt(line, stem.from - 1);
   return after.text === 'に' && stem.lemma !== 'する' && NOUN_PARTS.has(before?.pos ?? '');
@@ -84,7 +83,7 @@ function isForm(words: Word[], heard: Word[], line: Analysis): boolean {
     const isLast = index === words.length - 1;
     if (!isLast && word.text === other.text) return true;
     if (!isSameWord(word, other)) return false;
-    if (!conjugates(word) && !conjugates(other)) return true;
+    if (!conjugates(word) && !conjugates(other)) return agreeInKanji(word.text, other.text);
     if (word.text !== other.text && word.reading === other.reading) return true;
     return isLast && word.pos === other.pos;
   });

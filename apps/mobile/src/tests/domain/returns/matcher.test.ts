@@ -173,6 +173,21 @@ describe('in any line', () => {
     );
   });
 
+  test('tokens that do not fit their text, as from a damaged file, never throw', () => {
+    fc.assert(
+      fc.property(lines, lines, lines, (line, phrase, other) => {
+        const misfit = { ...other, lang: line.lang, tokens: phrase.tokens };
+        const start = { ...line, text: line.text.slice(0, 3), tokens: other.tokens };
+        for (const heard of [line, { ...line, tokens: phrase.tokens }]) {
+          for (const span of goldIn(heard, misfit, start)) {
+            expect(heard.text.slice(span.start, span.end)).not.toBe('');
+          }
+        }
+      }),
+      { seed: 12, numRuns: 2000 },
+    );
+  });
+
   test('gold never splits a character, whatever the card holds', () => {
     const graphemes = new Intl.Segmenter('ja', { granularity: 'grapheme' });
     fc.assert(
