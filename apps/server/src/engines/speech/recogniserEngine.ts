@@ -22,7 +22,7 @@ export type RecogniserMethods = {
 /** Whisper learnt on 30 s windows. It errs a little more in a shorter one, which a partial can afford. */
 function windowSeconds({ samples, isPartial }: RecognitionJob): number {
   const seconds = samples.length / SAMPLE_RATE_HZ;
-  return isPartial ? Math.max(3, seconds + 0.5) : Math.max(8, seconds + 2);
+  return isPartial ? Math.max(3, seconds + 0.5) : Math.max(6, seconds + 1.5);
 }
 
 export async function load({ files, threads }: RecogniserConfig): Promise<RecogniserMethods> {

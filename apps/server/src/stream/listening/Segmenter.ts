@@ -6,7 +6,7 @@ const GOES_ON_AT_PROBABILITY = 0.35;
 const LEAD_FRAMES = framesIn(320);
 /** Anything shorter is a click. */
 const MIN_SPEECH_FRAMES = framesIn(128);
-const PAUSE_FRAMES = framesIn(128);
+const PAUSE_FRAMES = framesIn(96);
 export const MAX_UTTERANCE_FRAMES = framesIn(18_000);
 /** A speaker who never pauses is cut at the least speech-like moment of this last stretch. */
 const CUT_SEARCH_FRAMES = framesIn(4000);

@@ -6,8 +6,8 @@ import type { Sounded, SoundsOf } from './sounds';
 /** A hint is no candidate once this share of its sound differs from what was heard. */
 const MAX_DIFFERENCE = 0.4;
 /** Log-probability for each letter of a hint's sound. Japanese is so full of homophones that it gets least. */
-const ALLOWANCE_PER_LETTER: Record<Lang, number> = { en: 0.7, ja: 0.45, zh: 0.9 };
-const MAX_ALLOWANCE = 7;
+const ALLOWANCE_PER_LETTER: Record<Lang, number> = { en: 0.8, ja: 0.5, zh: 1.1 };
+const MAX_ALLOWANCE = 8;
 const MAX_REMEMBERED = 10_000;
 const FORGET_EVERY_MS = 600_000;
 
@@ -66,7 +66,7 @@ export class HintFinder {
         const { phrase, letters, sound } = this.sounded(hint, lang);
         const span = heard.includes(letters) ? undefined : nearestSpan(pieces, sound);
         if (!span) return [];
-        const closeness = 1 - span.edits / sound.length / MAX_DIFFERENCE;
+        const closeness = (1 - span.edits / sound.length / MAX_DIFFERENCE) ** 2;
         const allowance =
           closeness * Math.min(MAX_ALLOWANCE, ALLOWANCE_PER_LETTER[lang] * sound.length);
         return { start: span.start, end: span.end, phrase, allowance };
