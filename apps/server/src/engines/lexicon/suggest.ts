@@ -38,7 +38,7 @@ export function worthOf(term: Term): number {
         : -0.5 * distance) +
     (isIdiom(entry) ? 0.6 : 0) +
     (words.length > 1 ? 0.2 : 0) -
-    (isEveryday ? 0.5 : 0) -
+    (isEveryday ? 0.4 : 0) -
     (isLoanword ? 0.3 : 0) -
     (entry.headword.length > 1 ? 0 : isEveryday ? 0.3 : 1)
   );

@@ -2,7 +2,7 @@ import type { Lang } from '@lts/protocol';
 
 import type { Phrasebook } from '../phrasebook/Phrasebook';
 import type { Dictionary } from './Dictionary';
-import type { Entry, Sense } from './entry';
+import { type Entry, isCommon, type Sense } from './entry';
 import { glossKey } from './glossKey';
 
 const PHRASEBOOK_COMMONNESS = 0.7;
@@ -23,7 +23,13 @@ export class Vocabulary {
     const entries = this.dictionary.find(lang, spelling);
     const [main] = entries;
     const direct = this.phrasebook.sensesOf(lang, spelling.toLowerCase());
-    const own = direct.length > 0 ? direct : this.phrasebook.sensesOf(lang, main?.headword ?? '');
+    // A word in kana may be any of those that sound so.
+    const own =
+      direct.length > 0
+        ? direct
+        : entries
+            .filter(isCommon)
+            .flatMap((entry) => this.phrasebook.sensesOf(lang, entry.headword));
     if (own.length === 0) return entries;
     if (!main) {
       return [{ headword: spelling, reading: '', commonness: PHRASEBOOK_COMMONNESS, senses: own }];

@@ -38,6 +38,8 @@ export interface Sense {
   equivalents?: Record<Lang, string[]>;
   /** From the phrasebook's spoken phrases, not its everyday words. */
   isSetPhrase?: boolean;
+  /** Fits a line, with `_` in the phrase's place, when and only when this sense is the likely one. */
+  cue?: RegExp;
 }
 
 export interface Entry {

@@ -17,7 +17,8 @@ const MAX_PARAPHRASE_WORDS = 2;
 const MAX_NEAR_TIE = 1.5;
 const MAX_RIVALS = 2;
 /** A second word is shown where it scores nearly as well as the first. */
-const MAX_RUNNER_UP_GAP = 0.5;
+const MAX_RUNNER_UP_GAP = 0.6;
+const MIN_PLAIN_TRUST = -0.4;
 
 const TELLING = ['noun', 'verb', 'adjective', 'adverb', 'other'];
 
@@ -25,6 +26,8 @@ const TELLING = ['noun', 'verb', 'adjective', 'adverb', 'other'];
 export interface WordedSense extends Reading {
   /** None where the reader's dictionary has no fair match. */
   words: string[];
+  /** The match is a doubtful one. */
+  isRough?: boolean;
 }
 
 export function englishWords({ sense }: Reading): string[] {
@@ -32,6 +35,11 @@ export function englishWords({ sense }: Reading): string[] {
   return sense.glosses
     .slice(0, sense.equivalents ? 2 : MAX_WORDS.en)
     .map((gloss) => gloss.replace(/\bsb\b/g, 'someone').replace(/\bsth\b/g, 'something'));
+}
+
+/** Marks a doubtful match as one. */
+export function marked(meaning: string, sense: WordedSense | undefined): string {
+  return sense?.isRough ? `≈ ${meaning}` : meaning;
 }
 
 /** An English reader needs an English word defined, which the table of everyday words does not do. */
@@ -58,9 +66,16 @@ export class Wording {
     const isOwnEnglish = line.lang === 'en' && readerLang === 'en';
     const senses: WordedSense[] = [];
     for (const reading of (isOwnEnglish ? withDefinitions(ranked) : ranked).slice(0, count)) {
-      const words = await this.wordsFor(reading, term, line, readerLang, senses.length === 0);
+      const { words, isRough } = await this.wordsFor(
+        reading,
+        term,
+        line,
+        readerLang,
+        senses.length === 0,
+      );
       senses.push({
         ...reading,
+        isRough,
         words: this.distinct(words, readerLang).slice(0, MAX_WORDS[readerLang]),
       });
     }
@@ -69,9 +84,9 @@ export class Wording {
     // In a near tie, a sense that can be said in the reader's language serves them better.
     for (const rival of ranked.slice(1, 1 + MAX_RIVALS)) {
       if (first.score - rival.score > MAX_NEAR_TIE) break;
-      const words = await this.wordsFor(rival, term, line, readerLang, true);
+      const { words, isRough } = await this.wordsFor(rival, term, line, readerLang, true);
       const others = senses.filter(({ sense }) => sense !== rival.sense);
-      if (words.length > 0) return [{ ...rival, words: words.slice(0, 1) }, ...others];
+      if (words.length > 0) return [{ ...rival, isRough, words: words.slice(0, 1) }, ...others];
     }
     return senses;
   }
@@ -119,7 +134,7 @@ export class Wording {
     line: Line,
     target: Lang,
     isMeant: boolean,
-  ): Promise<string[]> {
+  ): Promise<Pick<WordedSense, 'words' | 'isRough'>> {
     const { sense, entry } = reading;
     const { lang } = line;
     const isMadeVerb =
@@ -130,21 +145,24 @@ export class Wording {
       sense.pos[0] === 'noun';
     if (target === 'en') {
       const verbs = isMadeVerb ? [...new Set(this.equivalents.verbsFor(sense))] : [];
-      return verbs.length > 0 ? verbs.map((verb) => `to ${verb}`) : englishWords(reading);
+      return {
+        words: verbs.length > 0 ? verbs.map((verb) => `to ${verb}`) : englishWords(reading),
+      };
     }
     const given = sense.equivalents?.[target].filter(
       (w) => lang !== target || w !== entry.headword,
     );
-    if (given?.length) return given;
+    if (given?.length) return { words: given };
     const pos = isMadeVerb ? 'verb' : (sense.pos[0] ?? 'noun');
     const context = isMeant
       ? await this.embedder.speech(contextOf(line, term.part), line)
       : undefined;
     const found = await this.equivalents.find({ reading, pos, lang, target, context });
-    return found
+    const words = found
       .filter(({ score }) => score >= found[0]!.score - MAX_RUNNER_UP_GAP)
       .map(({ entry: { headword, wordClass } }) =>
         pos === 'verb' && wordClass === 'vs' ? `${headword}する` : headword,
       );
+    return { words, isRough: found[0] && found[0].trust < MIN_PLAIN_TRUST };
   }
 }

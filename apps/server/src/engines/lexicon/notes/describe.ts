@@ -10,7 +10,7 @@ import { isQuestion, keyWords } from './keyWords';
 import { IN_ENGLISH, LIST_SEPARATOR, NEUTRAL_TONE, NO_WORD_FOUND, QUESTION, TONES } from './labels';
 import { numbered } from './lookUp';
 import { type Piece, piecesOf, readingOf } from './pieces';
-import { englishWords, type WordedSense, type Wording } from './Wording';
+import { englishWords, marked, type WordedSense, type Wording } from './Wording';
 
 const MAX_SENSES = 5;
 
@@ -34,6 +34,14 @@ function literalOf({ entry, sense }: WordedSense, pieces: Piece[], readerLang: L
   );
 
   return isFigurative && meanings.length > 1 ? meanings.join(' + ') : '';
+}
+
+/** Where the reader's dictionary has no sure word, the English sense is given too. */
+function senseOf(meant: WordedSense, readerLang: Lang): string {
+  const words = marked(meant.words.join(LIST_SEPARATOR[readerLang]), meant);
+  const english = IN_ENGLISH[readerLang] + englishWords(meant).join('; ');
+  if (!words) return english;
+  return meant.isRough ? `${words}（${english}）` : words;
 }
 
 /** Each later sense that has words of its own. */
@@ -103,7 +111,7 @@ export async function describe(
             reading: meant.entry.reading || readingOf(term.part, passage.line.lang),
           }
         : null,
-    sense: meant?.words.join(LIST_SEPARATOR[readerLang]) ?? '',
+    sense: meant ? senseOf(meant, readerLang) : '',
     otherSenses: otherSenses(senses, readerLang),
     pieces,
     literal: meant ? literalOf(meant, pieces, readerLang) : '',
@@ -111,18 +119,20 @@ export async function describe(
   };
   const answer = { by: 'dictionary', notes } as const;
   if (term && meant?.words.length) {
-    const text = translation(meant.words, term, passage, readerLang, wording);
+    const text = marked(translation(meant.words, term, passage, readerLang, wording), meant);
     return {
       ...answer,
       text,
       isWordByWord: false,
-      gloss: numbered([notes.sense, ...notes.otherSenses]),
+      gloss: numbered([
+        marked(meant.words.join(LIST_SEPARATOR[readerLang]), meant),
+        ...notes.otherSenses,
+      ]),
     };
   }
   const words = await wordByWord(opened, pieces, readerLang, wording);
   if (!meant) return { ...answer, ...words, isWordByWord: true };
-  // The reader's dictionary has no word for the whole, so the English sense is kept beside the rest.
-  notes.sense = IN_ENGLISH[readerLang] + englishWords(meant).join('; ');
+
   if (pieces.some((piece) => piece.meaning)) return { ...answer, ...words, isWordByWord: true };
   const paraphrase = (await wording.paraphrase(meant, readerLang)).join(' + ');
   const gloss = paraphrase ? `≈ ${paraphrase}` : words.gloss;

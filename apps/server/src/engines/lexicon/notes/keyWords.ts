@@ -6,7 +6,7 @@ import type { Passage } from '../Reader';
 import { worthOf } from '../suggest';
 import { isNegative, partOfSpeechOf, type Term } from '../terms';
 import { BARE_NEGATIVE, QUESTION } from './labels';
-import type { Wording } from './Wording';
+import { marked, type Wording } from './Wording';
 
 const MAX_KEY_WORDS = 10;
 /** Bounds the work for a text that is all numbers and negatives. */
@@ -66,7 +66,7 @@ async function itemsFor(
   const word = meant?.sense.pos[0] === 'name' ? meant.words[0]?.split(',')[0] : meant?.words[0];
   if (word) {
     const meaning = wording.inflected(word, term, readerLang).replace(/^to /, '');
-    return [meaning === said ? said : `${said}: ${meaning}`];
+    return [meaning === said ? said : `${said}: ${marked(meaning, meant)}`];
   }
   const opened = openUp(passage, term);
   if (opened !== passage && !entries.some(isIdiom)) {

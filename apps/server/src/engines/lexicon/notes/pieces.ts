@@ -5,7 +5,7 @@ import { isTerm, type Line, type Part } from '../parts';
 import type { Passage } from '../Reader';
 import { partOfSpeechOf, type Term } from '../terms';
 import { LIST_SEPARATOR, WORD_CLASSES } from './labels';
-import type { Wording } from './Wording';
+import { marked, type Wording } from './Wording';
 
 export type Piece = DictionaryNotes['pieces'][number];
 
@@ -35,11 +35,12 @@ async function termPiece(
   const own = partOfSpeechOf({ ...term, effects: [] });
   const isOwnFirm = line.lang === 'ja' && meant?.sense.pos.includes(own);
   const pos = isOwnFirm ? own : (meant?.sense.pos[0] ?? own);
-  const isInflected = words.length === 1 && words[0]!.base !== words[0]!.text.toLowerCase();
+  const isInflected =
+    words.length === 1 && words[0]!.base.toLowerCase() !== words[0]!.text.toLowerCase();
   const base = isInflected && meant ? ` ${grammar ? words[0]!.lemma : words[0]!.base}` : '';
   const separator = LIST_SEPARATOR[readerLang];
   return {
-    meaning: meant?.words.slice(0, 2).map(shortened).join(separator) ?? '',
+    meaning: marked(meant?.words.slice(0, 2).map(shortened).join(separator) ?? '', meant),
     grammar: [WORD_CLASSES[pos][readerLang] + base, grammar?.name[readerLang]]
       .filter(Boolean)
       .join(separator),

@@ -4,7 +4,7 @@ import type { Sense, Usage } from '../dictionary/entry';
 import { withoutAsides } from '../dictionary/glossKey';
 import { readTable } from '../tsv';
 
-type Row = Record<Lang | 'pos' | 'usage' | 'phrase', string>;
+type Row = Record<Lang | 'pos' | 'usage' | 'phrase' | 'cue', string>;
 
 function readRows(file: string): Row[] {
   return readTable(new URL(`./${file}.tsv`, import.meta.url));
@@ -32,7 +32,11 @@ export class Phrasebook {
       void this.senses.set(key, [...(this.senses.get(key) ?? []), sense]);
     for (const lang of LANGS) {
       for (const row of readRows(`${lang}Phrases`)) {
-        const sense = { ...toSense(row), isSetPhrase: true };
+        const sense = {
+          ...toSense(row),
+          isSetPhrase: true,
+          cue: row.cue ? new RegExp(row.cue, 'i') : undefined,
+        };
         for (const phrase of row.phrase.split('/')) add(`${lang} ${phrase}`, sense);
       }
     }

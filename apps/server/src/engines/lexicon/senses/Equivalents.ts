@@ -1,80 +1,19 @@
-import type { Lang, PartOfSpeech } from '@lts/protocol';
-import { Converter } from 'opencc-js/t2cn';
-
 import { similarity } from '../../meaning/vectors';
 import type { Dictionary } from '../dictionary/Dictionary';
-import { type Entry, isCommon, isIdiom, type Sense } from '../dictionary/entry';
+import type { Entry, Sense } from '../dictionary/entry';
 import { glossKey } from '../dictionary/glossKey';
+import { type Candidate, candidateOf, type Search, toSimplified, weigh } from './candidate';
 import { senseText } from './chooseSense';
 import type { Embedder } from './Embedder';
-import { classFit, type Reading, unlikeliness } from './likelySenses';
-import { isFairMatch, WEAK_OVERLAP } from './isFairMatch';
-import { type Keys, keysOf, nearnessOf, overlapOf, tellingWords } from './overlap';
+import { type Keys, keysOf, tellingWords } from './overlap';
 
 const MAX_FINALISTS = 5;
 /** A candidate that starts further behind than this cannot catch up. */
-const MAX_HANDICAP = 2.5;
+const MAX_HANDICAP = 3.5;
 const MAX_SEARCH_WORDS = 8;
+/** A wrong word is worse than none, and worse still for a sense that was not even meant. */
+const MIN_TRUST = { meant: -0.9, other: 0.4 };
 const DENIAL = /\b(?:no|not|never|cannot|can't|without|unable)\b/;
-
-/** Fitted to how translators put such words in parallel text, then tempered by reading results. */
-const WORTH = {
-  overlap: 3.5,
-  commonness: 4.5,
-  wordClass: 1.2,
-  unlikely: -1.3,
-  sharedCharacters: 1.5,
-  sameCharacters: 1.8,
-  oneCharacter: -1.2,
-  loanword: 0.6,
-  likeWord: 3.5,
-  likeSense: 2,
-  likeLine: 4,
-};
-
-export interface Search {
-  reading: Reading;
-  pos: PartOfSpeech;
-  lang: Lang;
-  target: Lang;
-  /** What the line means, where the sense is the one meant in it. */
-  context?: Float32Array;
-}
-
-/** A word in the reader's language that may say the same. */
-export interface Candidate {
-  entry: Entry;
-  sense: Sense;
-  overlap: number;
-  score: number;
-}
-
-const toSimplified = Converter({ from: 'jp', to: 'cn' });
-
-function kanjiOf(word: string): string[] {
-  return toSimplified(word.replace(/^御/, '')).match(/\p{sc=Han}/gu) ?? [];
-}
-
-function candidateOf(entry: Entry, keys: Keys, { reading, pos, lang, target }: Search): Candidate {
-  const exact = overlapOf(entry, keys);
-  const { overlap } = exact;
-  const { nearness, sense } = overlap > 0 ? { ...exact, nearness: 0 } : nearnessOf(entry, keys);
-  const own = lang === target ? [] : kanjiOf(reading.entry.headword);
-  const theirs = own.length > 0 ? kanjiOf(entry.headword) : [];
-  const shared = own.filter((kanji) => theirs.includes(kanji)).length;
-  const score =
-    WORTH.overlap * (overlap + nearness) +
-    WORTH.commonness * entry.commonness +
-    WORTH.wordClass * (pos === 'verb' && entry.wordClass === 'vs' ? 1 : classFit(pos, sense)) +
-    WORTH.unlikely * (unlikeliness(sense) + Number(sense.pos.includes('name') && pos !== 'name')) +
-    (WORTH.sharedCharacters * shared) / Math.max(own.length, theirs.length, 1) +
-    WORTH.sameCharacters * Number(overlap > 0.5 && own.length > 1 && own.join() === theirs.join()) +
-    WORTH.oneCharacter * Number(entry.headword.length === 1 && own.length !== 1) +
-    (/^[ァ-ー]+$/.test(entry.headword)
-      ? (pos === 'noun' ? Number(isCommon(entry)) : -2) * WORTH.loanword
-      : 0);
-  return { entry, sense, overlap, score };
-}
 
 const byScore = (a: Candidate, b: Candidate): number => b.score - a.score;
 
@@ -137,31 +76,22 @@ export class Equivalents {
       .slice(0, MAX_FINALISTS)
       .filter(({ score }) => score > ranked[0]!.score - MAX_HANDICAP);
     if (finalists.length === 0) return [];
-    const unglossed = finalists.filter(
-      ({ overlap, entry }) => context && (overlap < WEAK_OVERLAP || isIdiom(entry)),
-    );
     const [sense, word, ...vectors] = await this.embedder.dictionaryWords([
       senseText(reading),
       reading.entry.headword,
       ...finalists.map(({ entry }) => entry.headword),
-      ...unglossed.map(senseText),
     ]);
-    const glossVectors = vectors.slice(finalists.length);
-    const fair = finalists.flatMap((candidate, at) => {
-      const gloss = glossVectors[unglossed.indexOf(candidate)];
-      const likeness = {
-        word: similarity(word!, vectors[at]!),
-        sense: similarity(sense!, vectors[at]!),
-        gloss: gloss ? similarity(sense!, gloss) : 0,
-      };
-      const score =
-        candidate.score +
-        WORTH.likeWord * likeness.word +
-        WORTH.likeSense * likeness.sense +
-        WORTH.likeLine * similarity(context ?? sense!, vectors[at]!);
-      return isFairMatch(candidate, likeness, context !== undefined) ? { ...candidate, score } : [];
-    });
-    return fair.sort(byScore);
+    return finalists
+      .map((candidate, at) =>
+        weigh(candidate, {
+          // The word stands for its usual sense, which would pull any other toward it.
+          likeWord: similarity(context ? word! : sense!, vectors[at]!),
+          likeSense: similarity(sense!, vectors[at]!),
+          likeLine: similarity(context ?? sense!, vectors[at]!),
+        }),
+      )
+      .filter(({ trust }) => trust >= MIN_TRUST[context ? 'meant' : 'other'])
+      .sort(byScore);
   }
 
   private cognates({ reading: { entry }, lang, target }: Search): Entry[] {

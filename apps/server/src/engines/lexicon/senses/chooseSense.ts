@@ -14,7 +14,8 @@ const CONTEXT_WORDS = 10;
 /** Fitted on model-labelled phrases. */
 const LIKE_LINE_WORTH = 10;
 const LIKE_WORD_WORTH = 3;
-const NEGATION_WORTH = 2.5;
+const CUE_WORTH = 3.5;
+const CUE_REACH = 40;
 
 /** The words around a span. Neighbours get the same stretch, so one embedding serves them all. */
 export function contextOf({ text, words, inside }: Line, { start }: Span): string {
@@ -38,15 +39,28 @@ export function senseText({ sense }: Pick<Reading, 'sense'>): string {
   return sense.glosses.slice(0, 3).join(', ');
 }
 
-/** Some Japanese adverbs mean one thing before a negative and another without: なかなか. */
-function negationFit({ sense }: Reading, rest: string): number {
-  if (!sense.glosses[0]?.startsWith('(not)')) return 0;
-  return /^[^。、]*(?:な[いくかけ]|ません|ず)/.test(rest) ? NEGATION_WORTH : -NEGATION_WORTH;
+/** The dictionary's "(not) easily" is meant only before a negative. */
+const BEFORE_NEGATIVE = /_[^。、]*(?:な[いくかけ]|ません|ず)/;
+
+/** Some senses show in the words around them, more surely than the meaning model can tell. */
+function withCues(readings: Reading[], { text }: Line, { start, end }: Span): Reading[] {
+  const before = text.slice(Math.max(0, start - CUE_REACH), start);
+  const around = `${before}_${text.slice(end, end + CUE_REACH)}`;
+  return readings
+    .map((reading) => {
+      const { cue, glosses } = reading.sense;
+      const fits = (cue ?? (glosses[0]?.startsWith('(not)') ? BEFORE_NEGATIVE : null))?.test(
+        around,
+      );
+      if (fits === undefined) return reading;
+      return { ...reading, score: reading.score + (fits ? CUE_WORTH : -CUE_WORTH / 2) };
+    })
+    .sort((a, b) => b.score - a.score);
 }
 
 /** A term's senses, with the one meant in its line first. */
 export async function rankSenses(term: Term, line: Line, embedder: Embedder): Promise<Reading[]> {
-  const likely = likelySenses(term, line.lang);
+  const likely = withCues(likelySenses(term, line.lang), line, term.part);
   const rivals = likely
     .slice(0, MAX_RIVALS)
     .filter((r) => r.score > likely[0]!.score - MAX_HANDICAP);
@@ -60,7 +74,6 @@ export async function rankSenses(term: Term, line: Line, embedder: Embedder): Pr
     ...reading,
     score:
       reading.score +
-      negationFit(reading, line.text.slice(term.part.end)) +
       LIKE_LINE_WORTH * similarity(context, senses[at]!) +
       LIKE_WORD_WORTH * similarity(word!, senses[at]!),
   }));

@@ -27,6 +27,7 @@ const SELDOM_MEANT: Partial<Record<Usage, number>> = {
 const PART_OF_SPEECH_WORTH: Record<Lang, number> = { en: 3.2, ja: 1.5, zh: 0.9 };
 /** WordNet's senses repeat the phrasebook's, and are carried into other languages less surely. */
 const PHRASEBOOK_WORTH: Record<Lang, number> = { en: 3, ja: 2, zh: 2 };
+const ONLY_AS_TAGGED: PartOfSpeech[] = ['name', 'suffix'];
 const NEAR_CLASSES: Partial<Record<PartOfSpeech, PartOfSpeech[]>> = {
   noun: ['adjective', 'adverb', 'pronoun', 'other'],
   name: ['noun'],
@@ -62,10 +63,11 @@ export function likelySenses(term: Term, lang: Lang): Reading[] {
           ? -0.6 * Math.log1p(rank) - 0.4 * Math.log1p(at)
           : 0.5 * Math.log((sense.uses + 1) / (mostUses + 1)) - 0.5 * Math.log1p(rank);
       const fit = isPhrase ? 0 : PART_OF_SPEECH_WORTH[lang] * classFit(pos, sense);
-      const strayName = sense.pos.includes('name') && pos !== 'name' ? 2 : 0;
+      // A name or a suffix is meant only where the line shows it to be one.
+      const stray = ONLY_AS_TAGGED.includes(sense.pos[0]!) && !sense.pos.includes(pos) ? 3 : 0;
       const known =
         (sense.equivalents ? PHRASEBOOK_WORTH[lang] : 0) + Number(sense.isSetPhrase ?? false);
-      const score = 3 * entry.commonness + order + fit + known - strayName - unlikeliness(sense);
+      const score = 3 * entry.commonness + order + fit + known - stray - unlikeliness(sense);
       return { entry, sense, score };
     });
   });

@@ -67,7 +67,17 @@ function innerWords(
     const piece = { ...word, text, base: text, lemma: text, reading };
     const start = end;
     end += text.length;
-    return { ...piece, start, end, pos: classify(piece, dictionary.find('zh', text)) };
+    const isSuffix =
+      end === word.end &&
+      vocabulary
+        .find('zh', text)
+        .some(({ senses }) => senses.some((s) => s.isSetPhrase && s.pos[0] === 'suffix'));
+    return {
+      ...piece,
+      start,
+      end,
+      pos: isSuffix ? 'suffix' : classify(piece, dictionary.find('zh', text)),
+    };
   });
 }
 

@@ -68,7 +68,10 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
       const known = entries.filter(isFromPhrasebook);
       return known.length > 0 || pos !== 'preposition' ? known : entries;
     }
-    const asSaid = detail === lemma || pos === 'verb' ? [] : vocabulary.find('en', detail);
+    const asSaid =
+      detail === lemma
+        ? []
+        : vocabulary.find('en', detail).filter(({ senses }) => pos !== 'verb' || senses[0]!.cue);
     return [...asSaid, ...entries];
   }
   if (words.length < 2 || run[0]!.text === '-' || run.at(-1)!.text === '-') return [];

@@ -48,10 +48,10 @@ function lemmaOf(word: string, { pos, lemma }: Tagged, dictionary: Dictionary): 
   if (pos === 'auxiliary') return lemma && /^(?:be|have|do)$/.test(lemma) ? lemma : word;
   if (/^(?:better|best|worse|worst|more|most|less|least)$/.test(word)) return word;
   if (/^(?:analy|cri|the|hypothe|diagno)ses$/.test(word)) return word.replace(/es$/, 'is');
-  const isBare = pos !== 'verb' || lemma !== word || !word.endsWith('ing');
+  const isBare = pos !== 'verb' || lemma !== word || !/(?:ing|ed)$/.test(word);
   if (lemma && isBare && isListed(lemma)) return lemma;
   const stem = ENDINGS.map(([ending, base]) => word.replace(ending, base)).find(
-    (other) => other !== word && other.length > 2 && isListed(other),
+    (other) => other !== word && other.length > 2 && isListed(other) && !/eed$/.test(word),
   );
   return (isBare && isListed(word) ? word : stem) ?? word;
 }

@@ -45,7 +45,7 @@ function phraseEntries(run: Word[], vocabulary: Vocabulary): Entry[] {
     { spelling: joined(head) + last.base, reading: joined(head, 'reading') + baseReading(last) },
   ];
   const startsWithWord = !GRAMMATICAL.includes(run[0]!.pos);
-  if (last.text === 'な' && last.pos === 'auxiliary') return [];
+  if (last.text === 'ー' || (last.text === 'な' && last.pos === 'auxiliary')) return [];
   // それ and は in a row are seldom the adverb それは, so a word with its grammar must be well known.
   const isWordAndGrammar = run.slice(1).every((word) => GRAMMATICAL.slice(0, 2).includes(word.pos));
   for (const { spelling, reading } of forms) {

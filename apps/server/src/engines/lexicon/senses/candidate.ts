@@ -1,0 +1,103 @@
+import type { Lang, PartOfSpeech } from '@lts/protocol';
+import { Converter } from 'opencc-js/t2cn';
+
+import { type Entry, isIdiom } from '../dictionary/entry';
+import { classFit, type Reading, unlikeliness } from './likelySenses';
+import { type Keys, nearnessOf, overlapOf } from './overlap';
+
+/** Past this, being commoner makes a word only a little likelier. */
+const FAMILIAR = 0.6;
+
+/** What ranks candidates. Fitted to parallel text, and then to model-labelled candidates. */
+const RANK = {
+  overlap: 5,
+  nearness: 2.5,
+  commonness: 2.7,
+  familiarity: 2.7,
+  wordClass: 1,
+  unlikely: -0.9,
+  sharedCharacters: 1,
+  sameCharacters: 1.6,
+  oneCharacter: -1.3,
+  loanword: 1.2,
+  likeWord: 5.8,
+  likeSense: 4.8,
+  likeLine: 4.2,
+};
+
+/** The log odds that a candidate is right, fitted to the same labels. */
+const TRUST = {
+  base: -5.2,
+  overlap: 1.8,
+  familiarity: 1.1,
+  oneCharacter: -0.7,
+  sameCharacters: 0.8,
+  fromEnglish: 0.5,
+  bothIdioms: 1,
+  likeWord: 3,
+  likeSense: 1.3,
+};
+
+export interface Search {
+  reading: Reading;
+  pos: PartOfSpeech;
+  lang: Lang;
+  target: Lang;
+  /** What the line means, where the sense is the one meant in it. */
+  context?: Float32Array;
+}
+
+/** A word in the reader's language that may say the same. */
+export interface Candidate {
+  entry: Entry;
+  score: number;
+  trust: number;
+}
+
+export const toSimplified = Converter({ from: 'jp', to: 'cn' });
+
+function kanjiOf(word: string): string[] {
+  return toSimplified(word.replace(/^御/, '')).match(/\p{sc=Han}/gu) ?? [];
+}
+
+/** Adds some evidence to a candidate's score and trust. */
+export function weigh(candidate: Candidate, evidence: Record<string, number>): Candidate {
+  const sum = (worth: Record<string, number>): number =>
+    Object.entries(evidence).reduce(
+      (total, [name, value]) => total + (worth[name] ?? 0) * value,
+      0,
+    );
+  return { ...candidate, score: candidate.score + sum(RANK), trust: candidate.trust + sum(TRUST) };
+}
+
+/** An entry, weighed by all that the dictionaries alone can tell. */
+export function candidateOf(entry: Entry, keys: Keys, search: Search): Candidate {
+  const { reading, pos, lang, target } = search;
+  const exact = overlapOf(entry, keys);
+  const { overlap } = exact;
+  const { nearness, sense } = overlap > 0 ? { ...exact, nearness: 0 } : nearnessOf(entry, keys);
+  const own = lang === target ? [] : kanjiOf(reading.entry.headword);
+  const theirs = own.length > 0 ? kanjiOf(entry.headword) : [];
+  const shared = own.filter((kanji) => theirs.includes(kanji)).length;
+  const isLoanword = /^[ァ-ー]+$/.test(entry.headword);
+  return weigh(
+    { entry, score: 0, trust: TRUST.base },
+    {
+      overlap,
+      nearness,
+      commonness: entry.commonness,
+      familiarity: Math.min(entry.commonness, FAMILIAR),
+      wordClass: pos === 'verb' && entry.wordClass === 'vs' ? 1 : classFit(pos, sense),
+      unlikely: unlikeliness(sense) + Number(sense.pos.includes('name') && pos !== 'name'),
+      sharedCharacters: shared / Math.max(own.length, theirs.length, 1),
+      // Without a gloss in common, the same characters may be a false friend: 手紙.
+      sameCharacters: Number(
+        overlap + nearness > 0.4 && own.length > 1 && own.join() === theirs.join(),
+      ),
+      oneCharacter: Number(entry.headword.length === 1),
+      loanword: isLoanword ? (pos === 'noun' ? 2 * entry.commonness - 0.3 : -0.5) : 0,
+      fromEnglish: Number(lang === 'en' && overlap > 0),
+      bothIdioms: Number(overlap + nearness > 0.5 && isIdiom(entry) && isIdiom(reading.entry)),
+    },
+  );
+}
