@@ -263,9 +263,22 @@ test('the user corrects a card, and typed text is never lost without a question'
   await expect(sheet.getByText('sense of 根回し')).toBeVisible();
   await expect(sheet.getByText('my own words')).toBeVisible();
   await expect(sheet.getByText('会議の前に根回しが')).toBeVisible();
+});
 
-  await button(sheet, cards.addNote).click();
-  await page.getByRole('textbox', { name: cards.fields.note }).fill('<b>Heard on Monday</b>');
+test('the note is reached by keys alone, and stays in view above a keyboard', async ({ page }) => {
+  const sheet = await openSeededCard(page);
+  await button(sheet, cards.addNote).waitFor();
+  await expect(async () => {
+    await page.keyboard.press('Tab');
+    await expect(button(sheet, cards.addNote)).toBeFocused({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await page.keyboard.press('Enter');
+
+  // What a phone's keyboard leaves of the screen.
+  await page.setViewportSize({ width: 390, height: 400 });
+  const field = page.getByRole('textbox', { name: cards.fields.note });
+  await field.fill('<b>Heard on Monday</b>');
+  await expect(field).toBeInViewport({ ratio: 1 });
   await button(page, common.save).click();
   await expect(button(sheet, '<b>Heard on Monday</b>')).toBeVisible();
 });

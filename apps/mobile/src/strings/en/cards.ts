@@ -85,7 +85,7 @@ export const cards = {
   keepEditing: 'Keep editing',
   discard: 'Discard',
   shadowing: 'Shadowing',
-  shadowingDetail: 'Say it after a natural voice, and compare your pitch.',
+  shadowingDetail: 'Repeat it and compare your pitch.',
   reset: {
     label: 'Reset progress',
     question: 'Start this card again?',

@@ -9,7 +9,7 @@ export const deck = {
   showAll: 'Show all cards',
 
   exportDeck: 'Export the deck',
-  exportDeckDetail: 'One file with every card, review, gold day and picture',
+  exportDeckDetail: 'Cards, history and pictures',
   importDeck: 'Import a deck',
   importDeckDetail: 'Adds an exported deck to this one',
   exportAnki: 'Export for Anki',

@@ -87,7 +87,7 @@ export const cards: Strings['cards'] = {
   keepEditing: '編集を続ける',
   discard: '破棄',
   shadowing: 'シャドーイング',
-  shadowingDetail: '自然な音声に続けて話し、音の高低を比べます。',
+  shadowingDetail: 'お手本と音の高低を比べます。',
   reset: {
     label: '進捗をリセット',
     question: 'このカードを最初からやり直しますか？',

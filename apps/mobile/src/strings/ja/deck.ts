@@ -11,7 +11,7 @@ export const deck: Strings['deck'] = {
   showAll: 'すべてのカードを表示',
 
   exportDeck: 'デッキを書き出す',
-  exportDeckDetail: 'カード、復習、ゴールドの日、イラストを1つのファイルに',
+  exportDeckDetail: 'カード・履歴・イラストをまとめて保存',
   importDeck: 'デッキを読み込む',
   importDeckDetail: '書き出したデッキをこのデッキに追加します',
   exportAnki: 'Anki用に書き出す',

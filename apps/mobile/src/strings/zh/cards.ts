@@ -43,7 +43,7 @@ export const cards: Strings['cards'] = {
   otherSenses: (count) => `词典释义：另有 ${count} 项`,
   notInDictionary: '词典里没有这个短语。如果是听错了，可以修改。',
   aiExplanation: 'AI 讲解',
-  aiOffer: '说明这个短语的使用场合，并给出新例句。',
+  aiOffer: '讲解使用场合，并给出新例句。',
   generate: '生成',
   explanationsLeft: (left, all) => `今天的免费讲解还剩 ${left} 次（每天 ${all} 次）`,
   whenToUse: '使用场合',

@@ -31,14 +31,14 @@ function EdgeStepper({ segment, span, edge }: Selection & { edge: Edge }): React
   }
 
   return (
-    <View className="flex-1 flex-row items-center rounded-full bg-muted-tint">
+    <View className="grow flex-row items-center rounded-full bg-border">
       {arrow('back', edge === 'start' ? 'widen' : 'narrow')}
       <AppText
         aria-hidden
         isBold
         variant="caption"
-        numberOfLines={1}
-        className="flex-1 text-center"
+
+        className="min-w-11 grow px-1 text-center"
       >
         {cards.edges[edge].name}
       </AppText>
@@ -65,7 +65,7 @@ export function SelectionBar(): ReactElement | null {
       className="gap-2 rounded-t-2xl border-x border-t border-border bg-background px-4 py-3"
       style={shadows.large}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-2">
         <EdgeStepper {...selection} edge="start" />
         <EdgeStepper {...selection} edge="end" />
       </View>
