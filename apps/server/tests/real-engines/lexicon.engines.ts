@@ -130,6 +130,8 @@ describe('notes', () => {
       ['en', 'zh', 'The cat caught a [mouse].', /老鼠/],
       ['en', 'ja', 'She [brought up] three children alone.', /育てる/],
       ['en', 'ja', 'She [brought up] the topic in the discussion.', /持ち出す/],
+      ['en', 'ja', 'I [look] forward to it.', /^look forward to: 楽しみ/],
+      ['en', 'ja', 'Please [look] at it.', /^見る/],
       ['ja', 'zh', 'この店は値段が[高い]。', /贵/],
       ['ja', 'en', '[なかなか]眠れない。', /easily/],
       ['ja', 'en', '[なかなか]おいしい。', /quite/],

@@ -1,5 +1,6 @@
 import type { Lang, PhraseInLine, Span } from '@lts/protocol';
 
+import { isIdiom } from './dictionary/entry';
 import type { Language, Languages } from './languages/language';
 import { placeWords } from './languages/placeWords';
 import { type Line, type Part, partsOf } from './parts';
@@ -55,6 +56,25 @@ export class Reader {
       ...line.words.filter((word) => word.start >= span.end),
     ];
     return this.passage({ ...line, words }, span);
+  }
+
+  /** The set phrase or name of which a passage is only a bit, as "work" may be of "work out". */
+  enclosing({ line, span }: Passage): Passage | undefined {
+    if (span.end - span.start > CONTEXT_LENGTH) return undefined;
+    const { parts } = this.passage(line, { start: 0, end: line.text.length });
+    const part = parts.find(({ start, end }) => start <= span.start && span.end <= end);
+    const entry = part?.entries[0];
+    if (
+      !part ||
+      !entry ||
+      part.end - part.start <= line.text.slice(span.start, span.end).trim().length
+    )
+      return undefined;
+    const sense = entry.senses[0]!;
+    const isPhrasalVerb = line.lang === 'en' && sense.isSetPhrase && sense.pos[0] !== 'noun';
+    const isOpaque =
+      isPhrasalVerb || isIdiom(entry) || (sense.pos[0] === 'name' && sense.equivalents);
+    return isOpaque ? this.passage(line, part) : undefined;
   }
 
   private split(text: string, lang: Lang): Line {

@@ -45,6 +45,9 @@ export async function load(config: LexiconConfig): Promise<LexiconMethods> {
     keyWords: ({ text, lang, readerLang }) =>
       keyWords(reader.readLine(text, lang), readerLang, wording),
     lookUp: async (request) => lookUp(reader.readPhrase(request)),
-    describe: (request) => describe(reader.readPhrase(request), request.nativeLang, wording),
+    describe(request) {
+      const passage = reader.readPhrase(request);
+      return describe(passage, reader.enclosing(passage), request.nativeLang, wording);
+    },
   };
 }

@@ -1,14 +1,17 @@
 import type { Lang } from '@lts/protocol';
 import Database from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
 
 import type { Entry } from './entry';
 
 const MAX_ENTRIES = 40;
+const REMEMBERED_SPELLINGS = 4000;
 
 type Query = Database.Statement<string[], string>;
 
 /** The imported dictionaries. Every look-up gives its entries commonest first. */
 export class Dictionary {
+  private readonly recent = new LRUCache<string, Entry[]>({ max: REMEMBERED_SPELLINGS });
   private readonly bySpelling: Query;
   private readonly byGloss: Query;
   private readonly byGlossWords: Query;
@@ -33,7 +36,11 @@ export class Dictionary {
   }
 
   find(lang: Lang, spelling: string): Entry[] {
-    return parsed(this.bySpelling.all(lang, spelling));
+    const key = `${lang} ${spelling}`;
+    const entries = this.recent.get(key) ?? parsed(this.bySpelling.all(lang, spelling));
+    // Only what the dictionary has is remembered, so the keys are never someone's own words.
+    if (entries.length > 0) this.recent.set(key, entries);
+    return entries;
   }
 
   /** Whether any spelling starts so, which lets a search for longer phrases stop early. */

@@ -95,8 +95,11 @@ export class Wording {
   inflected(word: string, term: Term, readerLang: Lang): string {
     const isDenial = word.startsWith('(not)');
     const bare = readerLang === 'en' && !isDenial ? withoutAsides(word) || word : word;
-    const isVerb = partOfSpeechOf(term) === 'verb';
-    return inflect(bare, term.effects, isVerb, { lang: readerLang, dictionary: this.dictionary });
+
+    return inflect(bare, term.effects, partOfSpeechOf(term), {
+      lang: readerLang,
+      dictionary: this.dictionary,
+    });
   }
 
   /**

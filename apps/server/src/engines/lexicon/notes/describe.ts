@@ -93,7 +93,7 @@ function translation(
 }
 
 /** A phrase that is one dictionary entry gets its sense; any other, the meanings of its words. */
-export async function describe(
+async function describeAlone(
   passage: Passage,
   readerLang: Lang,
   wording: Wording,
@@ -137,4 +137,23 @@ export async function describe(
   const paraphrase = (await wording.paraphrase(meant, readerLang)).join(' + ');
   const gloss = paraphrase ? `≈ ${paraphrase}` : words.gloss;
   return { ...answer, text: paraphrase ? gloss : notes.sense, gloss, isWordByWord: true };
+}
+
+/** A bit of a set phrase keeps its own meaning, after that of the whole, which is what was meant. */
+export async function describe(
+  passage: Passage,
+  enclosing: Passage | undefined,
+  readerLang: Lang,
+  wording: Wording,
+): Promise<TranslateResponse> {
+  const own = await describeAlone(passage, readerLang, wording);
+  const whole = enclosing && (await describeAlone(enclosing, readerLang, wording));
+  if (!whole || whole.isWordByWord) return own;
+  const name = whole.notes.headword?.text;
+  const otherSenses = [own.notes.sense, ...own.notes.otherSenses].filter(Boolean);
+  return {
+    ...own,
+    text: `${own.text} (${name}: ${whole.text})`,
+    notes: { ...own.notes, sense: `${name}: ${whole.notes.sense}`, otherSenses },
+  };
 }

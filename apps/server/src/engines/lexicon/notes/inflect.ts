@@ -1,4 +1,4 @@
-import type { Lang } from '@lts/protocol';
+import type { Lang, PartOfSpeech } from '@lts/protocol';
 
 import type { Dictionary } from '../dictionary/Dictionary';
 import type { Effect } from '../languages/grammar';
@@ -36,6 +36,8 @@ const FRAMES: Partial<Record<Effect, Record<Lang, string>>> = {
   hard: { en: 'hard to _', ja: '_（困難）', zh: '难以_' },
 };
 
+const NOT_A_THING: Record<Lang, string> = { en: 'not _', ja: '_ではない', zh: '不是_' };
+
 const TIDYING: [RegExp, string][] = [
   [/^(did )?not can /, 'cannot '],
 
@@ -60,9 +62,12 @@ function japaneseNegative(word: string, dictionary: Dictionary): string | undefi
 export function inflect(
   meaning: string,
   effects: Effect[],
-  isVerb: boolean,
+  pos: PartOfSpeech,
   { lang, dictionary }: { lang: Lang; dictionary: Dictionary },
 ): string {
+  const isVerb = pos === 'verb';
+  if (pos === 'noun' && effects[0] === 'negative')
+    return NOT_A_THING[lang].replace('_', () => meaning);
   return effects.reduce((text, given) => {
     const effect = given === 'pastNegative' && !isVerb ? 'negative' : given;
     const frame = FRAMES[effect]?.[lang];

@@ -1,6 +1,6 @@
 import { similarity } from '../../meaning/vectors';
 import type { Dictionary } from '../dictionary/Dictionary';
-import type { Entry, Sense } from '../dictionary/entry';
+import { type Entry, isIdiom, type Sense } from '../dictionary/entry';
 import { glossKey } from '../dictionary/glossKey';
 import { type Candidate, candidateOf, type Search, toSimplified, weigh } from './candidate';
 import { senseText } from './chooseSense';
@@ -31,8 +31,8 @@ export class Equivalents {
     const exact = [...keys.keys()].flatMap((key) => this.dictionary.glossedAs(target, key));
     const found = await this.judge([...exact, ...this.cognates(search)], keys, search);
     const isStrict = pos === 'name' || DENIAL.test(reading.sense.glosses[0] ?? '');
-    if (found.length > 0 || isStrict || !search.context) return found;
-    return this.judge(this.alike(search), keys, search);
+    if (found.some(({ trust }) => trust > 0) || isStrict || !search.context) return found;
+    return this.judge([...found.map(({ entry }) => entry), ...this.alike(search)], keys, search);
   }
 
   /** EDICT glosses 確認する as "confirmation"; this gives "confirm". */
@@ -84,8 +84,8 @@ export class Equivalents {
     return finalists
       .map((candidate, at) =>
         weigh(candidate, {
-          // The word stands for its usual sense, which would pull any other toward it.
-          likeWord: similarity(context ? word! : sense!, vectors[at]!),
+          // The word stands for its usual sense, and an idiom's for its literal one.
+          likeWord: similarity(context && !isIdiom(reading.entry) ? word! : sense!, vectors[at]!),
           likeSense: similarity(sense!, vectors[at]!),
           likeLine: similarity(context ?? sense!, vectors[at]!),
         }),

@@ -7,6 +7,7 @@ import { type Keys, nearnessOf, overlapOf } from './overlap';
 
 /** Past this, being commoner makes a word only a little likelier. */
 const FAMILIAR = 0.6;
+const SAME_GLOSS = 0.85;
 
 /** What ranks candidates. Fitted to parallel text, and then to model-labelled candidates. */
 const RANK = {
@@ -74,8 +75,12 @@ export function weigh(candidate: Candidate, evidence: Record<string, number>): C
 export function candidateOf(entry: Entry, keys: Keys, search: Search): Candidate {
   const { reading, pos, lang, target } = search;
   const exact = overlapOf(entry, keys);
-  const { overlap } = exact;
-  const { nearness, sense } = overlap > 0 ? { ...exact, nearness: 0 } : nearnessOf(entry, keys);
+  const near = exact.overlap > 0 ? { ...exact, nearness: 0 } : nearnessOf(entry, keys);
+  // Glosses that differ only in endings and small words are the same: "buy tickets", "buy a ticket".
+  const isSameGloss = near.nearness >= SAME_GLOSS;
+  const overlap = isSameGloss ? near.nearness * SAME_GLOSS : exact.overlap;
+  const nearness = isSameGloss ? 0 : near.nearness;
+  const { sense } = near;
   const own = lang === target ? [] : kanjiOf(reading.entry.headword);
   const theirs = own.length > 0 ? kanjiOf(entry.headword) : [];
   const shared = own.filter((kanji) => theirs.includes(kanji)).length;

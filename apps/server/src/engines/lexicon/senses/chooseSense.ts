@@ -53,7 +53,7 @@ function withCues(readings: Reading[], { text }: Line, { start, end }: Span): Re
         around,
       );
       if (fits === undefined) return reading;
-      return { ...reading, score: reading.score + (fits ? CUE_WORTH : -CUE_WORTH / 2) };
+      return { ...reading, score: reading.score + (fits ? CUE_WORTH : -CUE_WORTH * 0.8) };
     })
     .sort((a, b) => b.score - a.score);
 }

@@ -64,9 +64,11 @@ export function likelySenses(term: Term, lang: Lang): Reading[] {
           : 0.5 * Math.log((sense.uses + 1) / (mostUses + 1)) - 0.5 * Math.log1p(rank);
       const fit = isPhrase ? 0 : PART_OF_SPEECH_WORTH[lang] * classFit(pos, sense);
       // A name or a suffix is meant only where the line shows it to be one.
-      const stray = ONLY_AS_TAGGED.includes(sense.pos[0]!) && !sense.pos.includes(pos) ? 3 : 0;
+      const stray = ONLY_AS_TAGGED.includes(sense.pos[0]!) && !sense.pos.includes(pos) ? 5 : 0;
+      const isOtherClass = lang === 'en' && !isPhrase && fit === 0;
       const known =
-        (sense.equivalents ? PHRASEBOOK_WORTH[lang] : 0) + Number(sense.isSetPhrase ?? false);
+        (sense.equivalents ? PHRASEBOOK_WORTH[lang] / (isOtherClass ? 2 : 1) : 0) +
+        Number(sense.isSetPhrase ?? false);
       const score = 3 * entry.commonness + order + fit + known - stray - unlikeliness(sense);
       return { entry, sense, score };
     });

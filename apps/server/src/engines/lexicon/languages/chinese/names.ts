@@ -12,6 +12,8 @@ const FOREIGN_SOUNDS =
 /** Whether some words are the bits of a name that no dictionary lists. */
 export function isName(run: Word[], vocabulary: Vocabulary): boolean {
   const text = joined(run);
+  const isForeign = FOREIGN_SOUNDS.test(text);
+  if (run.length > 1 && !isForeign && text.length > MAX_NATIVE_NAME_LENGTH) return false;
   const entries = run.map((word) => vocabulary.find('zh', word.text));
   const isUnlisted = (at: number): boolean =>
     run[at]!.pos === 'name' && entries[at]!.every(({ senses }) => senses.length === 0);
@@ -22,8 +24,8 @@ export function isName(run: Word[], vocabulary: Vocabulary): boolean {
       ['noun', 'name', 'verb', 'adjective'].includes(word.pos) &&
       word.detail === 'hanzi' &&
       !entries[at]!.some(isFromPhrasebook));
-  if (FOREIGN_SOUNDS.test(text)) return text.length > 2 || run.every(isBit);
-  if (text.length > MAX_NATIVE_NAME_LENGTH || !run.every(isBit)) return false;
+  if (isForeign) return text.length > 2 || run.every(isBit);
+  if (!run.every(isBit)) return false;
   const isSurname = entries[0]!.some(({ senses }) => senses[0]?.glosses[0]?.startsWith('surname'));
   const isRare = (at: number): boolean => (entries[at]![0]?.commonness ?? 0) < RARE_AS_A_WORD;
   return isSurname || run.some((_, at) => isUnlisted(at)) || run.every((_, at) => isRare(at));

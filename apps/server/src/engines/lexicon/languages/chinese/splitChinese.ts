@@ -44,7 +44,7 @@ export function classify(
   const senses = entries.filter((entry) => entry.reading === reading).flatMap((e) => e.senses);
   const classes = senses.flatMap((sense) => sense.pos);
   const isCounted =
-    previous && (NUMERAL.test(previous.text) || /^[这那哪几每]$/.test(previous.text));
+    previous && (NUMERAL.test(previous.text) || /^[这那哪几每首该]$/.test(previous.text));
   if (isCounted && classes.includes('suffix')) return 'suffix';
   if (previous?.text === '的' && classes.includes('noun')) return 'noun';
   const tag = entries[0]?.wordClass ?? '';
