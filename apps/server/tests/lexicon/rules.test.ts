@@ -53,6 +53,8 @@ test('numbers are put in digits with their unit, and doubtful ones are left alon
     ['ja', '9月', 'en', 'September'],
     ['ja', '1人', 'en', '1 person'],
     ['en', 'twenty five thousand', 'zh', '2.5万'],
+    ['en', 'twelfth', 'zh', '第12'],
+    ['en', 'month', 'zh', undefined],
     ['zh', '三四', 'en', undefined],
     ['zh', '两千五', 'en', undefined],
   ];

@@ -8,7 +8,8 @@ import { Vocabulary } from './dictionary/Vocabulary';
 import { loadLanguages } from './languages/loadLanguages';
 import { describe } from './notes/describe';
 import { keyWords } from './notes/keyWords';
-import { lookUp, toToken } from './notes/lookUp';
+import { lookUp } from './notes/lookUp';
+import { tokensOf } from './notes/tokens';
 import { Wording } from './notes/Wording';
 import { Phrasebook } from './phrasebook/Phrasebook';
 import { Reader } from './Reader';
@@ -39,8 +40,8 @@ export async function load(config: LexiconConfig): Promise<LexiconMethods> {
   return {
     embed: (texts) => meaning.embed(texts),
     async analyse({ text, lang }) {
-      const { line, terms } = reader.readLine(text, lang);
-      return { tokens: line.words.map(toToken), suggested: suggestPhrase(line, terms) };
+      const passage = reader.readLine(text, lang);
+      return { tokens: tokensOf(passage), suggested: suggestPhrase(passage.line, passage.terms) };
     },
     keyWords: ({ text, lang, readerLang }) =>
       keyWords(reader.readLine(text, lang), readerLang, wording),

@@ -13,8 +13,21 @@ export function openUp(passage: Passage, { part }: Term, isForced = false): Pass
   const plainSense = isIdiom(entry) ? '' : entry.senses[0]!.glosses[0];
   const about = `${entry.headword} ${entry.literal ?? plainSense ?? ''}`;
   const inside = { start: part.start, end: part.end, about };
+  // The tagger saw loose words, but a phrasal verb starts with a verb and a compound ends in a noun.
+  const [pos] = entry.senses[0]!.pos;
+  const head =
+    line.lang !== 'en'
+      ? undefined
+      : pos === 'verb'
+        ? inner[0]
+        : pos === 'noun'
+          ? inner.at(-1)
+          : undefined;
+  const tagged = inner.map((word) =>
+    word === head && pos && word.pos !== 'auxiliary' ? { ...word, pos } : word,
+  );
   const words = line.words.flatMap((word) =>
-    word === part.words[0] ? inner : part.words.includes(word) ? [] : [word],
+    word === part.words[0] ? tagged : part.words.includes(word) ? [] : [word],
   );
   const parts = passage.parts.flatMap((other) =>
     other === part ? partsOf(language, words, part, inner.length - 1) : [other],

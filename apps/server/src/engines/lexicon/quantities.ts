@@ -1,6 +1,6 @@
 import type { Lang } from '@lts/protocol';
 
-import type { Entry } from './dictionary/entry';
+import type { Entry, Sense } from './dictionary/entry';
 import type { Word } from './languages/word';
 import { readTable } from './tsv';
 
@@ -68,6 +68,27 @@ function withUnit(digits: string, spellings: string, reader: Lang): string {
   return unit.replace('_', isLargeAndRound ? value.toLocaleString(reader, compact) : digits);
 }
 
+function numberEntry(headword: string, equivalents: Record<Lang, string[]>): Entry {
+  const senses: Sense[] = [{ glosses: equivalents.en, pos: ['number'], usage: [], equivalents }];
+  return { headword, reading: '', commonness: 1, senses };
+}
+
+/** "Fourteenth" or "14th". The first three are words with other senses too. */
+function ordinalEntry(word: string): Entry | undefined {
+  const stem = /^(\d+)(?:st|nd|rd|th)$|^(.{3,})th$/.exec(word);
+  const cardinal = stem?.[2]
+    ?.replace(/ie$/, 'y')
+    .replace(/f$/, 've')
+    .replace(/^(?:eigh|nin)$/, (s) => s + (s === 'nin' ? 'e' : 't'));
+  const value = stem?.[1] ?? DIGITS.get(cardinal ?? '');
+  if (value === undefined) return undefined;
+  return numberEntry(word, {
+    en: [`number ${value} in order`],
+    ja: [`${value}番目`],
+    zh: [`第${value}`],
+  });
+}
+
 function entryFor(run: Word[], lang: Lang): Entry | undefined {
   const text = run.map((word) => word.text.toLowerCase()).join(lang === 'en' ? ' ' : '');
   const pieces = (text.match(NUMERAL) ?? []).filter((piece) => /[^ -]/.test(piece));
@@ -82,12 +103,7 @@ function entryFor(run: Word[], lang: Lang): Entry | undefined {
   if (!digits || (suffix && !unit)) return undefined;
   const said = (reader: Lang): string[] => [withUnit(digits, unit?.[reader] ?? '_', reader)];
   const equivalents = { ja: said('ja'), en: said('en'), zh: said('zh') };
-  return {
-    headword: text.replaceAll(' - ', '-'),
-    reading: '',
-    commonness: 1,
-    senses: [{ glosses: equivalents.en, pos: ['number'], usage: [], equivalents }],
-  };
+  return numberEntry(text.replaceAll(' - ', '-'), equivalents);
 }
 
 /** The number that starts at a word, with its unit, as an entry that says it in digits. */
@@ -97,10 +113,12 @@ export function quantityAt(
   end: number,
   lang: Lang,
 ): { run: Word[]; entry: Entry } | undefined {
+  const ordinal = ordinalEntry(words[start]!.text.toLowerCase());
+  if (ordinal) return { run: [words[start]!], entry: ordinal };
+  if (words[start]!.pos !== 'number') return undefined;
   let stop = start;
   const limit = Math.min(end, start + MAX_NUMBER_WORDS);
   while (stop < limit && (words[stop]!.pos === 'number' || words[stop]!.text === '-')) stop += 1;
-  if (words[start]!.pos !== 'number') return undefined;
   for (stop = Math.min(end, stop + MAX_UNIT_WORDS); stop > start; stop -= 1) {
     const run = words.slice(start, stop);
     const entry = run.at(-1)!.text === '-' ? undefined : entryFor(run, lang);

@@ -45,7 +45,7 @@ export class Vocabulary {
       const leading = added.map((sense, at) => ({
         ...sense,
         pos: [...new Set([...sense.pos, ...(twins[at]?.pos ?? [])])],
-        usage: [...new Set([...sense.usage, ...(twins[at]?.usage ?? []).filter(isTone)])],
+        usage: sense.usage.length > 0 ? sense.usage : (twins[at]?.usage ?? []).filter(isTone),
       }));
       return { ...entry, senses: [...leading, ...entry.senses.filter((s) => !twins.includes(s))] };
     });

@@ -17,7 +17,7 @@ export interface Language {
   inflectionOf(word: Word): GrammarPoint | undefined;
   /** Whether a sentence asks something by its word order alone. */
   opensQuestion(words: Word[]): boolean;
-  /** The smaller words inside a long one; when forced, even where they explain it poorly. */
+  /** The smaller words inside a long one; when forced, inside a short one too. */
   innerWords(word: Word, isForced: boolean): Word[];
 }
 

@@ -13,6 +13,8 @@ import { type Piece, piecesOf, readingOf } from './pieces';
 import { englishWords, marked, type WordedSense, type Wording } from './Wording';
 
 const MAX_SENSES = 5;
+/** A gloss longer than this loses its asides in a card's translation. */
+const LONG_GLOSS = 30;
 
 function toneOf({ parts }: Passage, meant: WordedSense | undefined, readerLang: Lang): string[] {
   const all = [
@@ -87,7 +89,13 @@ function translation(
   readerLang: Lang,
   wording: Wording,
 ): string {
-  const inflected = new Set(words.map((word) => wording.inflected(word, term, readerLang)));
+  const inflected = new Set(
+    words.map((word) =>
+      term.effects.length > 0 || word.length > LONG_GLOSS
+        ? wording.inflected(word, term, readerLang)
+        : word,
+    ),
+  );
   const question = isQuestion(passage) ? ` ${QUESTION[readerLang]}` : '';
   return [...inflected].slice(0, 2).join(LIST_SEPARATOR[readerLang]) + question;
 }
@@ -148,8 +156,8 @@ export async function describe(
 ): Promise<TranslateResponse> {
   const own = await describeAlone(passage, readerLang, wording);
   const whole = enclosing && (await describeAlone(enclosing, readerLang, wording));
-  if (!whole || whole.isWordByWord) return own;
-  const name = whole.notes.headword?.text;
+  if (!enclosing || !whole || whole.isWordByWord) return own;
+  const name = enclosing.line.text.slice(enclosing.span.start, enclosing.span.end);
   const otherSenses = [own.notes.sense, ...own.notes.otherSenses].filter(Boolean);
   return {
     ...own,

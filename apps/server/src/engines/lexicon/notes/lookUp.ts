@@ -1,16 +1,12 @@
-import type { LookupResponse, Span, Token } from '@lts/protocol';
+import type { LookupResponse, Span } from '@lts/protocol';
 
-import type { Word } from '../languages/word';
 import type { Passage } from '../Reader';
 import { rubyOf } from '../ruby';
 import { likelySenses } from '../senses/likelySenses';
+import { tokensOf } from './tokens';
 import { englishWords, withDefinitions } from './Wording';
 
 const MAX_SENSES = 3;
-
-export function toToken({ start, end, lemma, reading, pos }: Word): Token {
-  return { start, end, lemma, reading, pos };
-}
 
 export function numbered(senses: string[]): string {
   const shown = senses.slice(0, MAX_SENSES);
@@ -42,6 +38,6 @@ export function lookUp(passage: Passage): LookupResponse {
   return {
     ruby: rubyOf(words, line.text, line.lang).map(inPhrase),
     gloss: glossOf(passage),
-    tokens: words.map(toToken).map(inPhrase),
+    tokens: tokensOf(passage).map(inPhrase),
   };
 }

@@ -25,9 +25,14 @@ export class Equivalents {
   ) {}
 
   /** The fair matches, best first. Where none has the same gloss, those with like ones are tried. */
-  async find(search: Search): Promise<Candidate[]> {
-    const { reading, pos, target } = search;
-    const keys = this.keysFor(search);
+  async find(asked: Search): Promise<Candidate[]> {
+    const { reading, pos, target } = asked;
+    const keys = this.keysFor(asked);
+    const [mainKey = ''] = [...keys].find(([, weight]) => weight === 1) ?? [];
+    const search = {
+      ...asked,
+      isPlain: this.dictionary.find('en', mainKey)[0]?.senses.length === 1,
+    };
     const exact = [...keys.keys()].flatMap((key) => this.dictionary.glossedAs(target, key));
     const found = await this.judge([...exact, ...this.cognates(search)], keys, search);
     const isStrict = pos === 'name' || DENIAL.test(reading.sense.glosses[0] ?? '');

@@ -35,6 +35,7 @@ const TRUST = {
   sameCharacters: 0.8,
   fromEnglish: 0.5,
   bothIdioms: 1,
+  plainGloss: 1.2,
   likeWord: 3,
   likeSense: 1.3,
 };
@@ -46,6 +47,8 @@ export interface Search {
   target: Lang;
   /** What the line means, where the sense is the one meant in it. */
   context?: Float32Array;
+  /** The first gloss can mean only one thing in English, so nothing is lost on the way through it. */
+  isPlain?: boolean;
 }
 
 /** A word in the reader's language that may say the same. */
@@ -101,6 +104,7 @@ export function candidateOf(entry: Entry, keys: Keys, search: Search): Candidate
       ),
       oneCharacter: Number(entry.headword.length === 1),
       loanword: isLoanword ? (pos === 'noun' ? 2 * entry.commonness - 0.3 : -0.5) : 0,
+      plainGloss: Number(overlap >= SAME_GLOSS && search.isPlain === true),
       fromEnglish: Number(lang === 'en' && overlap > 0),
       bothIdioms: Number(overlap + nearness > 0.5 && isIdiom(entry) && isIdiom(reading.entry)),
     },

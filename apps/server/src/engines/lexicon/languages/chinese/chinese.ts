@@ -61,10 +61,10 @@ function innerWords(
   const isPlain = (text: string): boolean =>
     text.length > 1 || vocabulary.find('zh', text).some(isFromPhrasebook) || /[不没]/.test(text);
   const hasImage = dictionary.find('zh', word.text).some((entry) => entry.literal);
-  if (!isForced && !hasImage && !isPlain(texts[0]!) && syllables.length > 2) return [];
+  if (!hasImage && !(isForced ? texts.every(isPlain) : isPlain(texts[0]!))) return [];
   return texts.map((text) => {
     const reading = syllables.splice(0, [...text].length).join(' ');
-    const piece = { ...word, text, base: text, lemma: text, reading };
+    const piece = { ...word, text, base: text, lemma: text, reading, detail: 'inner' };
     const start = end;
     end += text.length;
     const isSuffix =

@@ -11,6 +11,7 @@ const FOREIGN_SOUNDS =
 
 /** Whether some words are the bits of a name that no dictionary lists. */
 export function isName(run: Word[], vocabulary: Vocabulary): boolean {
+  if (run.some((word, at) => at > 0 && word.start !== run[at - 1]!.end)) return false;
   const text = joined(run);
   const isForeign = FOREIGN_SOUNDS.test(text);
   if (run.length > 1 && !isForeign && text.length > MAX_NATIVE_NAME_LENGTH) return false;
