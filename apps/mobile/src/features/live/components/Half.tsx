@@ -1,6 +1,6 @@
 import { type Lang, LANGS } from '@lts/protocol';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { useIsSelecting } from '@/features/cards/hooks/useSelection';
@@ -45,10 +45,12 @@ export function Half({
             <OfferLine session={session} readerLang={lang} sourceLangs={[otherLang]} />
             <NotRecordedMark />
           </View>
-          <View
+          {/* It scrolls with large text, where a second row would crowd out the lines. */}
+          <ScrollView
+            horizontal
             role="radiogroup"
             aria-label={catalogues[lang].live.faceToFace.language}
-            className="flex-row flex-wrap gap-2"
+            contentContainerClassName="gap-2"
           >
             {LANGS.map((choice) => (
               <Chip
@@ -59,7 +61,7 @@ export function Half({
                 onPress={() => choice !== lang && onChoose(choice)}
               />
             ))}
-          </View>
+          </ScrollView>
         </View>
       </View>
     </InterfaceLangContext>

@@ -12,7 +12,7 @@ import { refreshBalance } from '@/features/purchase/services/balance';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { useServices } from '@/features/shell/hooks/useServices';
 import { leaveScreen, paths } from '@/features/shell/services/navigation';
-import { showGold, showNotice } from '@/features/shell/services/toasts';
+import { showGold, showNotice, showProblem } from '@/features/shell/services/toasts';
 
 import { LiveSession } from '../services/LiveSession';
 
@@ -53,7 +53,8 @@ function useOnwardJourney(session: LiveSession): void {
 /** A Session that starts with its screen, pauses under another screen, and stops when it is left. */
 export function useLiveSession(firstPlan: LivePlan): LiveSession {
   const services = useServices();
-  const { live, returns } = useCatalogue();
+  // As at the start, so that nothing but leaving the screen stops the Session.
+  const [{ live, returns }] = useState(useCatalogue());
   const [session] = useState(
     () =>
       new LiveSession(services, firstPlan, {
@@ -68,8 +69,11 @@ export function useLiveSession(firstPlan: LivePlan): LiveSession {
 
   useEffect(() => {
     session.resume();
-    return () => void session.stop();
-  }, [session]);
+    return () =>
+      void session.stop().then(() => {
+        if (session.state.getState().halt === 'storage') showProblem(live.halts.storage.title);
+      });
+  }, [live, session]);
   useFocusEffect(useCallback(() => () => session.pause('away'), [session]));
   useEffect(
     () =>
