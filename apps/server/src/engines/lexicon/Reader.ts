@@ -71,9 +71,9 @@ export class Reader {
     )
       return undefined;
     const sense = entry.senses[0]!;
-    const isPhrasalVerb = line.lang === 'en' && sense.isSetPhrase && sense.pos[0] !== 'noun';
-    const isOpaque =
-      isPhrasalVerb || isIdiom(entry) || (sense.pos[0] === 'name' && sense.equivalents);
+    // The words of a compound or a number keep their own meanings.
+    const isSetPhrase = sense.equivalents && !['noun', 'number'].includes(sense.pos[0]!);
+    const isOpaque = part.words.length > 1 && (isSetPhrase || isIdiom(entry));
     return isOpaque ? this.passage(line, part) : undefined;
   }
 

@@ -16,9 +16,9 @@ export function openUp(passage: Passage, { part }: Term, isForced = false): Pass
   // The tagger saw loose words, but a phrasal verb starts with a verb and a compound ends in a noun.
   const [pos] = entry.senses[0]!.pos;
   const head =
-    line.lang !== 'en'
+    line.lang === 'ja' || inner.at(-1)!.pos === 'suffix'
       ? undefined
-      : pos === 'verb'
+      : pos === 'verb' && line.lang === 'en'
         ? inner[0]
         : pos === 'noun'
           ? inner.at(-1)

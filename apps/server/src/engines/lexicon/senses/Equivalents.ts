@@ -2,7 +2,8 @@ import { similarity } from '../../meaning/vectors';
 import type { Dictionary } from '../dictionary/Dictionary';
 import { type Entry, isIdiom, type Sense } from '../dictionary/entry';
 import { glossKey } from '../dictionary/glossKey';
-import { type Candidate, candidateOf, type Search, toSimplified, weigh } from './candidate';
+import { type Candidate, candidateOf, type Search, weigh } from './candidate';
+import { inJapaneseForms, toSimplified } from './characterForms';
 import { senseText } from './chooseSense';
 import type { Embedder } from './Embedder';
 import { type Keys, keysOf, tellingWords } from './overlap';
@@ -48,7 +49,12 @@ export class Equivalents {
       if (rest.length > 0 && !head.endsWith('ing')) return [];
       const [entry] = this.dictionary.find('en', head);
       const isVerb = entry?.senses.some(({ pos }) => pos.includes('verb'));
-      const verb = entry?.verb ?? (isVerb ? head : this.stemOf(head));
+      // A noun that is only now and then a verb may mean something else as one: "to trouble".
+      const usesAs = (wanted: string): number =>
+        entry?.senses.reduce((sum, { pos, uses = 0 }) => sum + (pos[0] === wanted ? uses : 0), 0) ??
+        0;
+      const own = isVerb && usesAs('verb') * 2 >= usesAs('noun') ? head : undefined;
+      const verb = own ?? (isVerb ? undefined : (entry?.verb ?? this.stemOf(head)));
       return verb ? [verb, ...rest].join(' ') : [];
     });
   }
@@ -101,8 +107,11 @@ export class Equivalents {
 
   private cognates({ reading: { entry }, lang, target }: Search): Entry[] {
     if (lang === target || !/^\p{sc=Han}{2,}$/u.test(entry.headword)) return [];
-    const spelling = target === 'zh' ? toSimplified(entry.headword) : entry.headword;
-    return this.dictionary.find(target, spelling).filter(({ senses }) => senses.length > 0);
+    const spellings =
+      target === 'zh' ? [toSimplified(entry.headword)] : inJapaneseForms(entry.headword);
+    return spellings
+      .flatMap((spelling) => this.dictionary.find(target, spelling))
+      .filter(({ senses }) => senses.length > 0);
   }
 
   private alike({ reading: { sense, entry }, lang, target }: Search): Entry[] {

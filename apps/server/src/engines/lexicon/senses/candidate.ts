@@ -1,7 +1,7 @@
 import type { Lang, PartOfSpeech } from '@lts/protocol';
-import { Converter } from 'opencc-js/t2cn';
 
 import { type Entry, isIdiom } from '../dictionary/entry';
+import { toSimplified } from './characterForms';
 import { classFit, type Reading, unlikeliness } from './likelySenses';
 import { type Keys, nearnessOf, overlapOf } from './overlap';
 
@@ -57,8 +57,6 @@ export interface Candidate {
   score: number;
   trust: number;
 }
-
-export const toSimplified = Converter({ from: 'jp', to: 'cn' });
 
 function kanjiOf(word: string): string[] {
   return toSimplified(word.replace(/^御/, '')).match(/\p{sc=Han}/gu) ?? [];

@@ -14,7 +14,7 @@ const CONTEXT_WORDS = 10;
 /** Fitted on model-labelled phrases. */
 const LIKE_LINE_WORTH = 10;
 const LIKE_WORD_WORTH = 3;
-const CUE_WORTH = 3.5;
+const CUE_WORTH = { met: 5, missing: -4 };
 const CUE_REACH = 40;
 
 /** The words around a span. Neighbours get the same stretch, so one embedding serves them all. */
@@ -53,7 +53,7 @@ function withCues(readings: Reading[], { text }: Line, { start, end }: Span): Re
         around,
       );
       if (fits === undefined) return reading;
-      return { ...reading, score: reading.score + (fits ? CUE_WORTH : -CUE_WORTH * 0.8) };
+      return { ...reading, score: reading.score + (fits ? CUE_WORTH.met : CUE_WORTH.missing) };
     })
     .sort((a, b) => b.score - a.score);
 }

@@ -67,7 +67,7 @@ export function likelySenses(term: Term, lang: Lang): Reading[] {
       const stray = ONLY_AS_TAGGED.includes(sense.pos[0]!) && !sense.pos.includes(pos) ? 5 : 0;
       const isOtherClass = lang === 'en' && !isPhrase && fit === 0;
       const known =
-        (sense.equivalents ? PHRASEBOOK_WORTH[lang] / (isOtherClass ? 2 : 1) : 0) +
+        (sense.equivalents ? PHRASEBOOK_WORTH[lang] / (isOtherClass ? 3 : 1) : 0) +
         Number(sense.isSetPhrase ?? false);
       const score = 3 * entry.commonness + order + fit + known - stray - unlikeliness(sense);
       return { entry, sense, score };

@@ -37,6 +37,8 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
   const entries = vocabulary.find('zh', joined(run)).filter(({ senses }) => senses.length > 0);
   if (entries.length === 0 && isName(run, vocabulary)) return [nameEntry(run)];
   if (run.length === 1) return preferring(entries, ({ reading }) => reading === run[0]!.reading);
+  // 好的 is "okay", but 好的演员 is "a good actor".
+  if (run.at(-1)!.text === '的' && next?.pos === 'noun') return [];
   const parted = entries.length === 0 ? partedVerb(run, vocabulary) : [];
   if (parted.length > 0) return parted;
   // The segmenter has weighed every listed word already, and passed over the others.

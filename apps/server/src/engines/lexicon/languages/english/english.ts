@@ -77,7 +77,8 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
   if (words.length < 2 || run[0]!.text === '-' || run.at(-1)!.text === '-') return [];
   // "You know" is a filler, unless it goes on to say what is known.
   const hasObject = /^(?:wh.*|how|if|that|the|an?)$/.test(next?.lemma ?? '');
-  if (words.length === 2 && words[0]!.pos === 'pronoun' && hasObject) return [];
+  if (words.length === 2 && words[0]!.pos === 'pronoun' && words[1]!.lemma !== 'mean' && hasObject)
+    return [];
   const solid = run.length > words.length ? [words.map((word) => word.detail).join('')] : [];
   return [...new Set([...spellingsOf(words), ...solid])]
     .flatMap((spelling) => vocabulary.find('en', spelling))

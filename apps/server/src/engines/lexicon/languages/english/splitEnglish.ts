@@ -9,6 +9,8 @@ const WORD =
 const FILLER = /^(?:u+[hm]+|e+r+m*|h*m+|mhm|hmm+|a+h+|o+h+|huh|yeah|yep|yes|okay|ok|kay)$/;
 const TAKES_IS = /^(?:it|that|there|here|what|who|where|how|he|she|everything|everyone)$/;
 const BEFORE_ING_VERB = /\b(?:(?:am|are|were) (?:all|both|just|still|not)|am|are|worth|by)$/;
+const BEFORE_BARE_VERB =
+  /\b(?:could|should|would|must|might|please|let us|(?:i|we|you|they) (?:will|can))$/;
 const BEFORE_NOT = new Map(Object.entries({ ca: 'can', wo: 'will', sha: 'shall', ai: 'is' }));
 const CONTRACTIONS = new Map(
   Object.entries({
@@ -39,6 +41,10 @@ function inFull(words: string[], at: number): string {
   if (word === "'s") return previous === 'let' ? 'us' : TAKES_IS.test(previous) ? 'is' : 'of';
   if (word === 'cause' && previous !== "'") return words[at]!;
   return (next === "n't" ? BEFORE_NOT : CONTRACTIONS).get(word) ?? words[at]!;
+}
+
+function isVerb(word: string, dictionary: Dictionary): boolean {
+  return dictionary.find('en', word)[0]?.senses.some(({ pos }) => pos.includes('verb')) ?? false;
 }
 
 function lemmaOf(word: string, { pos, lemma }: Tagged, dictionary: Dictionary): string {
@@ -93,7 +99,12 @@ export function loadEnglishSplitter(dictionary: Dictionary): (text: string) => P
         /...ing$/.test(word) &&
         !word.endsWith('thing') &&
         BEFORE_ING_VERB.test(before);
-      const pos = isOngoing ? 'verb' : (openerAt(words, at) ?? partOfSpeech(word, full, tagged));
+      const isAfterModal =
+        tagged.pos === 'noun' && BEFORE_BARE_VERB.test(before) && isVerb(word, dictionary);
+      const pos =
+        isOngoing || isAfterModal
+          ? 'verb'
+          : (openerAt(words, at) ?? partOfSpeech(word, full, tagged));
       const isOwnLemma = /^(?:gonna|gotta)$/.test(word) || (word === "'s" && pos === 'particle');
       const lemma = isOwnLemma ? word : lemmaOf(full, { ...tagged, pos }, dictionary);
       return { text: words[at]!, base: lemma, lemma, reading: '', pos, detail: full };

@@ -9,6 +9,7 @@ import { hasKanji } from './kana';
 import { plainVerbOf } from './potential';
 import { baseReading, loadJapaneseSplitter } from './splitJapanese';
 
+const CONJUGATING = ['verb', 'adjective', 'other', 'interjection'];
 const GRAMMATICAL = ['particle', 'auxiliary', 'suffix'];
 
 const POTENTIAL: GrammarPoint = {
@@ -50,6 +51,10 @@ function phraseEntries(run: Word[], vocabulary: Vocabulary): Entry[] {
   const isWordAndGrammar = run.slice(1).every((word) => GRAMMATICAL.slice(0, 2).includes(word.pos));
   for (const { spelling, reading } of forms) {
     const entries = vocabulary.find('ja', spelling).filter((entry) => {
+      const conjugates = entry.senses.some(({ pos }) =>
+        pos.some((each) => CONJUGATING.includes(each)),
+      );
+      if (spelling !== joined(run) && !conjugates) return false;
       const isSetPhrase = entry.senses[0]!.isSetPhrase || entry.headword === spelling;
       if (isFromPhrasebook(entry) && isSetPhrase) return startsWithWord;
       const isKnown = isIdiom(entry) || (isCommon(entry) && !/^(?:verb|pronoun)/.test(run[0]!.pos));

@@ -62,9 +62,23 @@ function withGoodAsAdjective(piece: Piece, at: number, pieces: Piece[]): Piece {
   return { ...piece, base: 'いい', lemma: 'いい', pos: 'adjective', detail: '形容詞,自立' };
 }
 
+/** 行った is "went", unless it has an object. */
+function withGoingAsDefault(piece: Piece, at: number, pieces: Piece[]): Piece {
+  if (
+    piece.text !== '行っ' ||
+    pieces.slice(Math.max(0, at - 2), at).some(({ text }) => text === 'を')
+  )
+    return piece;
+  return { ...piece, base: '行く', lemma: '行く', reading: 'いっ' };
+}
+
 export function loadMorphemeSplitter(): (text: string) => Piece[] {
   const builder = new lindera.TokenizerBuilder();
   builder.setDictionary('embedded://ipadic');
   const tokenizer = builder.build();
-  return (text) => (tokenizer.tokenize(text) as Morpheme[]).map(toPiece).map(withGoodAsAdjective);
+  return (text) =>
+    (tokenizer.tokenize(text) as Morpheme[])
+      .map(toPiece)
+      .map(withGoodAsAdjective)
+      .map(withGoingAsDefault);
 }
