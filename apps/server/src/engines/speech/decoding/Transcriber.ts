@@ -32,11 +32,11 @@ export class Transcriber {
 
   /** Asks for the language on each side of each pause, by letting the decoder hear that side only. */
   async findLanguageChange(): Promise<LanguageChange | null> {
-    const { langs, pauses, speechLength } = this.job;
+    const { langs, pauses } = this.job;
     if (langs.length < 2) return null;
     const hearing = (from: number, to: number): TokenNode =>
       new TokenNode(this.root.token, undefined, [from / SAMPLES_PER_FRAME, to / SAMPLES_PER_FRAME]);
-    const sides = pauses.map((at) => [hearing(0, at), hearing(at, speechLength)] as const);
+    const sides = pauses.map((at) => [hearing(0, at), hearing(at, Infinity)] as const);
     await this.tree.evaluate([this.root, ...sides.flat()]);
     const evidence = sides.map(([before, after]) =>
       evidenceOfChange(langs, this.oddsAt(before), this.oddsAt(after)),

@@ -5,8 +5,7 @@ export type LanguageOdds = (lang: Lang) => number;
 
 /** An accent or a short reply can put the right language this far behind. */
 const CLOSE_CALL = 3;
-const CLEAR_LEAD = 2.5;
-const LEAST_CLEAR_ODDS = -2;
+const CLEAR_LEAD = 2;
 
 const ranked = (langs: Lang[], odds: LanguageOdds): Lang[] =>
   [...langs].sort((a, b) => odds(b) - odds(a));
@@ -20,6 +19,5 @@ export function likelyLanguages(langs: Lang[], odds: LanguageOdds): Lang[] {
 /** Above zero when the two sides of a pause are clearly in different languages. */
 export function evidenceOfChange(langs: Lang[], before: LanguageOdds, after: LanguageOdds): number {
   const [first, second] = [ranked(langs, before)[0]!, ranked(langs, after)[0]!];
-  if (Math.min(before(first), after(second)) < LEAST_CLEAR_ODDS) return 0;
   return Math.min(before(first) - before(second), after(second) - after(first)) - CLEAR_LEAD;
 }
