@@ -1,10 +1,12 @@
-import { type Analysis, type Range, type Word, wordAt } from '../analysis';
+import { type Analysis, gapBefore, type Range, type Word, wordAt, wordsIn } from '../analysis';
 import { standsInLine } from '../boundaries';
 import { isOtherHanWord, isPartOfCompound } from './han';
 import type { LanguageRules, RespelledText } from './languageRules';
 
 /** The dictionary has these as one word, but 有 and 是 go with what follows them. */
 const ADVERB_AND_VERB = /^[还還只就也都真总總][有是]$/;
+
+const TAKES_CLAUSE = new Set('知道 记得 觉得 听说 认为 喜欢 了解 清楚 看过 听过 去过'.split(' '));
 
 /** A word's lemma is its simplified spelling, character for character. */
 function simplified({ text, words }: Analysis): RespelledText {
@@ -29,10 +31,21 @@ function isReadOtherwise({ text, reading }: Word, heard: Word): boolean {
   return isToned(reading) && isToned(heard.reading) && reading !== heard.reading;
 }
 
+/** In 知道，门票是30元 the verb is a whole answer, and what follows is not its object. */
+function endsAtComma(phrase: Analysis, line: Analysis, range: Range): boolean {
+  return wordsIn(line, range).some(
+    ({ from, to, lemma }) =>
+      to < range.to &&
+      (TAKES_CLAUSE.has(lemma) || (lemma === '的' && from - range.from > 1)) &&
+      /[,，]/.test(gapBefore(line, to)) &&
+      !gapBefore(phrase, to - range.from).trim(),
+  );
+}
+
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
   const [word, heard] = [phrase.words[0], wordAt(line, range.from)];
   if (word && heard && phrase.text.length === 1 && isReadOtherwise(word, heard)) return true;
-  return isOtherHanWord(phrase, line, range);
+  return isOtherHanWord(phrase, line, range) || endsAtComma(phrase, line, range);
 }
 
 export const chinese: LanguageRules = {

@@ -1,4 +1,4 @@
-import { type Analysis, type Range, type Word, wordAt, wordsIn } from '../analysis';
+import { type Analysis, gapBefore, type Range, type Word, wordAt } from '../analysis';
 import type { Inflection, LanguageRules } from './languageRules';
 
 const REGULAR_ENDING = /(?:ing|ed|es|s)$/;
@@ -30,9 +30,15 @@ function isTense({ pos, text, lemma }: Word): boolean {
   return pos !== 'noun' && text !== lemma && !text.endsWith('s');
 }
 
+function isHyphenated(line: Analysis, { from, to }: Range): boolean {
+  return gapBefore(line, from) === '-' || gapBefore(line, to) === '-';
+}
+
 /** With no other word to go by, "called" must not be taken for "a call", nor "meet" for "a meeting". */
-function isFormOfLoneWord(word: Word, heard: Word, next: Word | undefined): boolean {
-  if (isAcronymOfOther(word, heard)) return false;
+function isFormOfLoneWord(word: Word, heard: Word, line: Analysis): boolean {
+  const next = wordAt(line, heard.to);
+  if (isAcronymOfOther(word, heard) || isHyphenated(line, heard)) return false;
+  if (heard.text === 'supposed' && next?.text === 'to') return false;
   if (word.lemma === heard.lemma) return !(isTense(word) && heard.pos === 'noun');
   const takesObject = next?.pos === 'determiner' || OBJECTS.has(next?.text ?? '');
   return takesObject && word.pos === 'verb' && isRegularForm(heard, word);
@@ -47,7 +53,7 @@ const inflection: Inflection = {
   keys: ({ text, lemma }) => (text === lemma ? [stemOf(text)] : [stemOf(lemma), stemOf(text)]),
   isForm(core, heard, line) {
     if (isFrozen(core) || isFrozen(heard)) return false;
-    if (core.length === 1) return isFormOfLoneWord(core[0]!, heard[0]!, wordAt(line, heard[0]!.to));
+    if (core.length === 1) return isFormOfLoneWord(core[0]!, heard[0]!, line);
     return core.every((word, index) => {
       const other = heard[index]!;
       if (word.lemma === other.lemma || word.text === other.text) return true;
@@ -67,7 +73,7 @@ function isAcronymOfOther(a: Word, b: Word): boolean {
 }
 
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
-  const [word, heard] = [phrase.words[0], wordsIn(line, range)[0]];
+  const [word, heard] = [phrase.words[0], wordAt(line, range.from)];
   return phrase.words.length === 1 && !!heard && isAcronymOfOther(word!, heard);
 }
 

@@ -103,6 +103,9 @@ function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
   const [last, lastHeard] = [phrase.words.at(-1)!, heard.at(-1)!];
   if (isGrammar(last) !== isGrammar(lastHeard) && heard.length === phrase.words.length)
     return false;
+  // 模試 is not the 模し of 模した.
+  if (isAllHan(phrase.text) && lastHeard.pos === 'verb' && hanOf(text).length < phrase.text.length)
+    return false;
   if (hanOf(text).length > 0 && hanOf(phrase.text).length > 0) return true;
   const kanaLength = Math.max(text.length, phrase.text.length);
   if (kanaLength >= UNMISTAKABLE_KANA) return true;
