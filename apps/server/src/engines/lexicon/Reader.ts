@@ -72,7 +72,8 @@ export class Reader {
       return undefined;
     const sense = entry.senses[0]!;
     // The words of a compound or a number keep their own meanings.
-    const isSetPhrase = sense.equivalents && !['noun', 'number'].includes(sense.pos[0]!);
+    const isSetPhrase =
+      sense.isSetPhrase || (sense.equivalents && !['noun', 'number'].includes(sense.pos[0]!));
     const isOpaque = part.words.length > 1 && (isSetPhrase || isIdiom(entry));
     return isOpaque ? this.passage(line, part) : undefined;
   }

@@ -38,13 +38,15 @@ function wordEntries(word: Word, dictionary: Dictionary, vocabulary: Vocabulary)
   return preferring(fitting, (entry) => isCommon(entry) || isWrittenSo(entry, spelling));
 }
 
-function phraseEntries(run: Word[], vocabulary: Vocabulary): Entry[] {
+function phraseEntries(run: Word[], next: Word | undefined, vocabulary: Vocabulary): Entry[] {
   const last = run.at(-1)!;
   const head = run.slice(0, -1);
   const forms = [
     { spelling: joined(run), reading: joined(run, 'reading') },
     { spelling: joined(head) + last.base, reading: joined(head, 'reading') + baseReading(last) },
   ];
+  // Before an ending the last word is a verb, and 気を付け is not the command "Attention!".
+  if (last.pos === 'verb' && next?.pos === 'auxiliary') forms.reverse();
   const startsWithWord = !GRAMMATICAL.includes(run[0]!.pos);
   if (last.text === 'ー' || (last.text === 'な' && last.pos === 'auxiliary')) return [];
   // それ and は in a row are seldom the adverb それは, so a word with its grammar must be well known.
@@ -74,10 +76,10 @@ export function loadJapanese(dictionary: Dictionary, vocabulary: Vocabulary): La
   return {
     lang: 'ja',
     split: loadJapaneseSplitter(dictionary),
-    entriesOf: (run) =>
+    entriesOf: (run, next) =>
       run.length === 1
         ? wordEntries(run[0]!, dictionary, vocabulary)
-        : phraseEntries(run, vocabulary),
+        : phraseEntries(run, next, vocabulary),
     grammar: loadGrammar(new URL('./grammar.tsv', import.meta.url)),
     grammarBinds: 'previous',
     inflectionOf(word) {
