@@ -14,6 +14,7 @@ export const credits = {
     ['WordNet 3.1', 'Princeton University', 'WordNet License'],
     ['IPADIC', 'Nara Institute of Science and Technology', 'NAIST-2003'],
     ['CMU Pronouncing Dictionary', 'Carnegie Mellon University', 'BSD-2-Clause'],
+    ['jieba word list', 'The jieba authors', 'MIT'],
     ['OpenCC', 'OpenCC contributors', 'Apache-2.0'],
   ],
   pictures: [
