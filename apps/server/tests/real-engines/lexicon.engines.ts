@@ -159,6 +159,7 @@ describe('notes', () => {
   test('an idiom has a literal sense, and a plain word has none', async () => {
     assert.match((await explain('画蛇添足', 'zh', 'en')).notes.literal, /snake/);
     assert.match((await explain('猫の手も借りたい', 'ja', 'zh')).notes.literal, /猫/);
+    assert.doesNotMatch((await explain('beat around the bush', 'en', 'zh')).notes.literal, /布什/);
     assert.equal((await explain('電話番号', 'ja', 'en')).notes.literal, '');
   });
 

@@ -27,7 +27,7 @@ export class Equivalents {
 
   /** The fair matches, best first. Where none has the same gloss, those with like ones are tried. */
   async find(asked: Search): Promise<Candidate[]> {
-    const { reading, pos, target } = asked;
+    const { reading, target } = asked;
     const keys = this.keysFor(asked);
     const [mainKey = ''] = [...keys].find(([, weight]) => weight === 1) ?? [];
     const search = {
@@ -36,7 +36,7 @@ export class Equivalents {
     };
     const exact = [...keys.keys()].flatMap((key) => this.dictionary.glossedAs(target, key));
     const found = await this.judge([...exact, ...this.cognates(search)], keys, search);
-    const isStrict = pos === 'name' || DENIAL.test(reading.sense.glosses[0] ?? '');
+    const isStrict = DENIAL.test(reading.sense.glosses[0] ?? '');
     if (found.some(({ trust }) => trust > 0) || isStrict || !search.context) return found;
     return this.judge([...found.map(({ entry }) => entry), ...this.alike(search)], keys, search);
   }
@@ -114,8 +114,9 @@ export class Equivalents {
       .filter(({ senses }) => senses.length > 0);
   }
 
-  private alike({ reading: { sense, entry }, lang, target }: Search): Entry[] {
-    const words = (lang === 'en' ? [entry.headword, ...sense.glosses] : sense.glosses).flatMap(
+  private alike({ reading: { sense, entry }, pos, lang, target }: Search): Entry[] {
+    const synonyms = pos === 'name' ? [] : sense.glosses;
+    const words = (lang === 'en' ? [entry.headword, ...synonyms] : sense.glosses).flatMap(
       tellingWords,
     );
     return this.dictionary.glossedLike(target, words.slice(0, MAX_SEARCH_WORDS));

@@ -17,6 +17,7 @@ const RANK = {
   familiarity: 2.7,
   wordClass: 1,
   unlikely: -0.9,
+  strayName: -10,
   sharedCharacters: 1,
   sameCharacters: 1.6,
   oneCharacter: -1.3,
@@ -36,6 +37,8 @@ const TRUST = {
   fromEnglish: 0.5,
   bothIdioms: 1,
   plainGloss: 1.2,
+  otherName: -10,
+  strayName: -10,
   likeWord: 3,
   likeSense: 1.3,
 };
@@ -94,7 +97,14 @@ export function candidateOf(entry: Entry, keys: Keys, search: Search): Candidate
       commonness: entry.commonness,
       familiarity: Math.min(entry.commonness, FAMILIAR),
       wordClass: pos === 'verb' && entry.wordClass === 'vs' ? 1 : classFit(pos, sense),
-      unlikely: unlikeliness(sense) + Number(sense.pos.includes('name') && pos !== 'name'),
+      unlikely: unlikeliness(sense),
+      otherName: Number(pos === 'name' && overlap === 0),
+      // A bush is not 布什. EDICT calls its names nouns, and shows them only by a capital.
+      strayName: Number(
+        sense.pos.includes('name') &&
+          pos !== 'name' &&
+          (lang === 'en' || !/^[A-Z]/.test(reading.sense.glosses[0] ?? '')),
+      ),
       sharedCharacters: shared / Math.max(own.length, theirs.length, 1),
       // Without a gloss in common, the same characters may be a false friend: 手紙.
       sameCharacters: Number(

@@ -55,7 +55,8 @@ export function tellingWords(gloss: string): string[] {
 }
 
 function stemsOf(gloss: string): string[] {
-  return tellingWords(gloss).map((word) =>
+  // What follows a comma only describes: "London, capital of the UK".
+  return tellingWords(gloss.replace(/, .*/, '')).map((word) =>
     word.replace(/(?:ing|ed|e?s|e)$/, '').slice(0, STEM_LENGTH),
   );
 }
