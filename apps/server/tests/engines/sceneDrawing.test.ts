@@ -36,7 +36,7 @@ const draw = (phrase: string, more: Partial<Reading> = {}) =>
 test('every emoji in the catalogue has a picture', () => {
   const catalogue = JSON.stringify([IDEAS, OTHER_NAMES, MOODS, PLACES, WEATHERS]);
   const emoji = catalogue.match(
-    /\p{Extended_Pictographic}[\p{Extended_Pictographic}\u200d\ufe0f]*/gu,
+    /\p{Extended_Pictographic}(?:\p{Extended_Pictographic}|\u200d|\ufe0f)*/gu,
   )!;
   assert.ok(emoji.length > 300);
   assert.deepEqual(

@@ -2,14 +2,15 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 
-import { decodeWav, type Lang, LANGS, SAMPLE_RATE_HZ } from '@lts/protocol';
+import { decodeWav, type Lang, LANGS } from '@lts/protocol';
 
 import { errorPercent } from '../../../../bench/speech/errorRate';
-import { Resampler } from '../../../mobile/src/domain/audio/Resampler';
+import { hearAtOnce } from '../../../../bench/speech/hearAtOnce';
 import { startLexicon } from '../../src/engines/lexicon/startLexicon';
 import { startListener } from '../../src/engines/speech/startListener';
 import { startVoice } from '../../src/engines/voice/startVoice';
 import { readSettings } from '../../src/settings';
+import { synthesise } from './support/spokenClips';
 
 const settings = readSettings(process.env);
 const listener = await startListener(settings);
@@ -17,26 +18,6 @@ const lexicon = await startLexicon(settings);
 const voice = startVoice(settings, lexicon);
 while (voice.state() === 'loading') await setTimeout(200);
 after(() => Promise.all([voice.close(), lexicon.close(), listener.close()]));
-
-async function hear(wav: Uint8Array) {
-  const { samples, sampleRate } = decodeWav(wav);
-  const lines: { lang: Lang; text: string }[] = [];
-  const listening = listener.listen({
-    sourceLangs: [...LANGS],
-    hints: [],
-    wantsEnglish: () => false,
-    onPartial() {},
-    onFinal: (line) => lines.push(line),
-    onRetracted() {},
-    onFailure: () => assert.fail('The recogniser failed.'),
-  })!;
-  listening.push(
-    Int16Array.from(new Resampler(sampleRate, SAMPLE_RATE_HZ).push(Float32Array.from(samples))),
-  );
-  await listening.finish();
-  listening.release();
-  return lines;
-}
 
 const SENTENCES: Record<Lang, string> = {
   ja: '今日は東京で3人の友達に会いました。',
@@ -47,7 +28,7 @@ const SENTENCES: Record<Lang, string> = {
 for (const lang of LANGS) {
   test(`the recogniser understands the voice in ${lang}`, async () => {
     const said = SENTENCES[lang];
-    const lines = await hear(await voice.speak({ phrase: said, lang }));
+    const lines = await hearAtOnce(listener, (await synthesise(voice, lang, said)).samples);
     const heard = lines.map(({ text }) => text).join(' ');
     assert.equal(lines[0]?.lang, lang);
     assert.ok(errorPercent([{ lang, said, heard }]) <= 15, heard);

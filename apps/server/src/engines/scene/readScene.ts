@@ -6,9 +6,10 @@ import type { CueIndex, Nearness } from './CueIndex';
 
 /** The least score at which each kind of match is drawn. A weak match would mislead. */
 const ENOUGH = {
-  subject: 0.6,
+  subject: 0.62,
   subjectOverFeeling: 0.78,
   otherProp: 0.9,
+  lineProp: 0.45,
   mood: 0.6,
   lineMood: 0.45,
   place: 0.42,
@@ -82,6 +83,8 @@ export function readScene(
     toLine(entry) +
     Math.max(0, toPhrase(entry) - 0.5) +
     0.5 * Math.max(0, ...toWords.map((toWord) => toWord(entry) - 0.6));
+  const linesOwnProp = (): Prop[] =>
+    [ifEnough(best(index.props, toLine), ENOUGH.lineProp) ?? []].flat();
   const placeNames = Object.keys(PLACES) as PlaceName[];
   const placeBy = (nearness: Nearness, enough: number): PlaceName | undefined =>
     ifEnough(
@@ -94,6 +97,6 @@ export function readScene(
     mood,
     subject,
     isDenied: isDenied && Boolean(subject) && !feeling?.picture,
-    otherProps: [...new Set(otherProps)],
+    otherProps: subject || otherProps.length > 0 ? [...new Set(otherProps)] : linesOwnProp(),
   };
 }

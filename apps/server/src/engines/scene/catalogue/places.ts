@@ -29,7 +29,7 @@ export const PLACES = {
     things: ['💻', '☕', '🗂️'],
   },
   meetingRoom: {
-    cues: 'meeting, presentation, project, agenda, budget, marketing, product design, proposal, discuss the plan, decision, customers, sales, team, requirements, user interface',
+    cues: 'meeting, presentation, project, agenda, budget, marketing, product design, proposal, discuss the plan, decision, customers, sales, team, requirements, user interface, profit, conference talks, research group, working on the project',
     scenery: 'panelling',
     wall: '#EAF1EC',
     display: { kind: 'whiteboard', usual: '📊' },
@@ -147,7 +147,7 @@ export const PLACES = {
     things: ['🩺', '📋'],
   },
   cinema: {
-    cues: 'film, movie, director, actor, actress, starring role, box office, cinema, the plot of the film, film festival award, released in theatres, screenwriter',
+    cues: 'film, movie, director, actor, actress, starring role, box office, cinema, the plot of the film, film festival award, released in theatres, release date of a film, acting skills, screenwriter',
     scenery: 'curtains',
     wall: '#E5E1EC',
     display: { kind: 'screen', usual: '🎬' },
@@ -164,7 +164,7 @@ export const PLACES = {
     things: ['🎸', '🎙️', '🥁'],
   },
   museum: {
-    cues: 'museum, exhibition, art, painting, gallery, cultural relics, collection, photography',
+    cues: 'museum, exhibition, art, painting, gallery, cultural relics, science museum, collection, photography',
     scenery: 'gallery',
     wall: '#F3F0E8',
     display: { kind: 'frame', usual: '🌻' },

@@ -65,6 +65,7 @@ export const OTHER_NAMES: Record<string, string> = {
   '🛕': 'temple, Buddhism, pagoda',
   '⛩️': 'shrine',
   '🏯': 'palace',
+  '♟️': 'chess, shogi, board game',
   '⚽': 'football, soccer, ball',
   '🚲': 'bike, cycling',
 };

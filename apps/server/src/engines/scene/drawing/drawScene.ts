@@ -23,7 +23,7 @@ import { COLOURS } from './palette';
 import { BOLD, MEDIUM, Pen, WOBBLE } from './Pen';
 import { drawScenery } from './scenery';
 
-const WEBP = { quality: 62, effort: 3, preset: 'drawing' } as const;
+const WEBP = { quality: 62, effort: 2, preset: 'drawing' } as const;
 const TAIL_WIDTH = 30;
 
 /** One outline round both the bubble and its tail. */
