@@ -9,7 +9,6 @@ const ENOUGH = {
   subject: 0.62,
   subjectOverFeeling: 0.78,
   otherProp: 0.9,
-  lineProp: 0.45,
   mood: 0.6,
   lineMood: 0.45,
   place: 0.42,
@@ -83,8 +82,6 @@ export function readScene(
     toLine(entry) +
     Math.max(0, toPhrase(entry) - 0.5) +
     0.5 * Math.max(0, ...toWords.map((toWord) => toWord(entry) - 0.6));
-  const linesOwnProp = (): Prop[] =>
-    [ifEnough(best(index.props, toLine), ENOUGH.lineProp) ?? []].flat();
   const placeNames = Object.keys(PLACES) as PlaceName[];
   const placeBy = (nearness: Nearness, enough: number): PlaceName | undefined =>
     ifEnough(
@@ -97,6 +94,6 @@ export function readScene(
     mood,
     subject,
     isDenied: isDenied && Boolean(subject) && !feeling?.picture,
-    otherProps: subject || otherProps.length > 0 ? [...new Set(otherProps)] : linesOwnProp(),
+    otherProps: [...new Set(otherProps)],
   };
 }
