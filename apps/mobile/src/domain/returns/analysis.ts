@@ -2,7 +2,7 @@ import type { Lang, PartOfSpeech, Token } from '@lts/protocol';
 
 import { selectableWords } from '../cards/words';
 import { normalise, type NormalisedText, normaliseWithOffsets } from '../text/normalise';
-import type { TokenisedText } from './wording';
+import type { Wording } from './wording';
 
 /** A stretch of normalised text. A `Span` is one of the original. */
 export interface Range {
@@ -24,6 +24,8 @@ export interface Word extends Range {
 export interface Analysis extends NormalisedText {
   lang: Lang;
   original: string;
+  /** For a phrase, the line that it was saved from. */
+  sourceSnippet: string | undefined;
   /** False where the words are only a guess from the script. */
   hasTokens: boolean;
   words: Word[];
@@ -39,11 +41,13 @@ export interface Entry {
 
 export type Report = (entry: Entry, range: Range) => void;
 
-function roughTokens(source: TokenisedText): Token[] {
+type Source = Omit<Wording, 'cardId'>;
+
+function roughTokens(source: Source): Token[] {
   return selectableWords(source).map((span) => ({ ...span, lemma: '', reading: '', pos: 'other' }));
 }
 
-export function analyse(source: TokenisedText): Analysis {
+export function analyse(source: Source): Analysis {
   const { text, starts, ends } = normaliseWithOffsets(source.text);
   const hasTokens = source.tokens.length > 0;
   const words: Word[] = [];
@@ -68,12 +72,18 @@ export function analyse(source: TokenisedText): Analysis {
       pos: token.pos,
     });
   }
-  const { lang, text: original } = source;
-  return { lang, original, text, starts, ends, hasTokens, words, wordIndexes };
+  const { lang, text: original, sourceSnippet } = source;
+  return { lang, original, sourceSnippet, text, starts, ends, hasTokens, words, wordIndexes };
 }
 
 export function wordAt({ words, wordIndexes }: Analysis, position: number): Word | undefined {
   return words[wordIndexes[position] ?? -1];
+}
+
+/** The word just before or after another, unless punctuation parts them. */
+export function neighbour(line: Analysis, word: Word, side: -1 | 1): Word | undefined {
+  const edge = side < 0 ? word.from : word.to;
+  return gapBefore(line, edge).trim() ? undefined : wordAt(line, side < 0 ? edge - 1 : edge);
 }
 
 /** The words that a range touches. */

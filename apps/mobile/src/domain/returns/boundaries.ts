@@ -101,6 +101,8 @@ export function standsInLine(
   rules: LanguageRules,
 ): boolean {
   if (splitsContraction(line, range)) return false;
+  // In the line that it came from, the learner has chosen where the phrase ends.
+  if (rules.cutsUnlistedWord?.(line, range) && phrase.sourceSnippet !== line.original) return false;
   if (isExactly(phrase, line, range)) return true;
   return (
     !cutsWord(line, range, rules) &&

@@ -10,4 +10,6 @@ export interface TokenisedText {
 /** All that the matcher knows of a card. */
 export interface Wording extends TokenisedText {
   cardId: string;
+  /** The line that it was saved from. */
+  sourceSnippet?: string;
 }

@@ -1,5 +1,6 @@
 import { type Analysis, gapBefore, type Range, type Word, wordAt, wordsIn } from '../analysis';
 import { standsInLine } from '../boundaries';
+import { cutsUnlistedWord } from './chineseStrays';
 import { isOtherHanWord, isPartOfCompound } from './han';
 import type { LanguageRules, RespelledText } from './languageRules';
 
@@ -25,8 +26,10 @@ function standsInside(word: Word, part: Range): boolean {
 }
 
 /** 还 is hái or huán. The neutral tone and the changing tones of 一 and 不 make no other word. */
-function isReadOtherwise({ text, reading }: Word, heard: Word): boolean {
+function isReadOtherwise({ text, reading, pos }: Word, heard: Word): boolean {
   if (text.length > 1 || heard.text.length > 1 || '一不'.includes(text)) return false;
+  // As particles, 地, 得 and 着 are other words.
+  if (reading !== heard.reading && (pos === 'particle') !== (heard.pos === 'particle')) return true;
   const isToned = (syllable: string): boolean => /[^a-z]/.test(syllable);
   return isToned(reading) && isToned(heard.reading) && reading !== heard.reading;
 }
@@ -45,11 +48,22 @@ function endsAtComma(phrase: Analysis, line: Analysis, range: Range): boolean {
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
   const [word, heard] = [phrase.words[0], wordAt(line, range.from)];
   if (word && heard && phrase.text.length === 1 && isReadOtherwise(word, heard)) return true;
+  // 不|多 is two words, and no part of 差不多.
+  if (
+    phrase.hasTokens &&
+    phrase.text.length === 2 &&
+    phrase.words.length === 2 &&
+    heard &&
+    heard.text.length > 2 &&
+    heard.to >= range.to
+  )
+    return true;
   return isOtherHanWord(phrase, line, range) || endsAtComma(phrase, line, range);
 }
 
 export const chinese: LanguageRules = {
   standsInside,
+  cutsUnlistedWord,
   isOtherWord,
   longestFragment: 1,
   respelling: {

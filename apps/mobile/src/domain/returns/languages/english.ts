@@ -1,4 +1,4 @@
-import { type Analysis, gapBefore, type Range, type Word, wordAt } from '../analysis';
+import { type Analysis, gapBefore, neighbour, type Range, type Word, wordAt } from '../analysis';
 import type { Inflection, LanguageRules } from './languageRules';
 
 const REGULAR_ENDING = /(?:ing|ed|es|s)$/;
@@ -7,6 +7,10 @@ const VOWEL = /[aeiouy]/;
 const FROZEN = new Set(
   'going to,used to,supposed to,got to,heads up,thanks to,goods,regards,cheers'.split(','),
 );
+/** In these, the first word is no form of its verb or noun. */
+const SET_PHRASES = new Set(['supposed to', 'sort of', 'kind of']);
+const NOUNS_AND_VERBS = new Set(['noun', 'name', 'verb']);
+const UNINFLECTED = new Set(['preposition', 'conjunction', 'interjection']);
 const OBJECTS = new Set(['me', 'him', 'her', 'us', 'them']);
 
 /** Crude on purpose: it only has to be equal for two regular forms of one word. */
@@ -34,12 +38,37 @@ function isHyphenated(line: Analysis, { from, to }: Range): boolean {
   return gapBefore(line, from) === '-' || gapBefore(line, to) === '-';
 }
 
+/** Taggers take the last word of "a coffee break" for a verb. */
+function isNoun(word: Word, line: Analysis): boolean {
+  if (word.pos === 'noun') return true;
+  const before = neighbour(line, word, -1);
+  if (word.text !== word.lemma || before?.pos !== 'noun' || before.text !== before.lemma)
+    return false;
+  const opening = neighbour(line, before, -1);
+  return opening?.pos === 'number' || opening?.lemma === 'a';
+}
+
+/** "Specifics" is no form of "specific", nor "broken" of "two breaks". */
+function isPluralOfOther(plural: Word, other: Word): boolean {
+  if (plural.pos !== 'noun' || plural.text === plural.lemma) return false;
+  return !NOUNS_AND_VERBS.has(other.pos) || isTense(other);
+}
+
+function isInSetPhrase(word: Word, line: Analysis): boolean {
+  const next = neighbour(line, word, 1);
+  if (!next) return false;
+  const pair = `${word.text} ${next.text}`;
+  return SET_PHRASES.has(pair) || (pair === 'going to' && neighbour(line, next, 1)?.pos === 'verb');
+}
+
 /** With no other word to go by, "called" must not be taken for "a call", nor "meet" for "a meeting". */
 function isFormOfLoneWord(word: Word, heard: Word, line: Analysis): boolean {
-  const next = wordAt(line, heard.to);
   if (isAcronymOfOther(word, heard) || isHyphenated(line, heard)) return false;
-  if (heard.text === 'supposed' && next?.text === 'to') return false;
-  if (word.lemma === heard.lemma) return !(isTense(word) && heard.pos === 'noun');
+  if (UNINFLECTED.has(heard.pos) || isInSetPhrase(heard, line)) return false;
+  if (isPluralOfOther(word, heard) || (word.pos !== 'verb' && isPluralOfOther(heard, word)))
+    return false;
+  if (word.lemma === heard.lemma) return !(isTense(word) && isNoun(heard, line));
+  const next = neighbour(line, heard, 1);
   const takesObject = next?.pos === 'determiner' || OBJECTS.has(next?.text ?? '');
   return takesObject && word.pos === 'verb' && isRegularForm(heard, word);
 }

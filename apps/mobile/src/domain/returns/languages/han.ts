@@ -11,6 +11,10 @@ export function isAllHan(text: string): boolean {
   return hanOf(text).join('') === text;
 }
 
+export function isOneHan(text: string): boolean {
+  return text.length === 1 && text >= '\u3400' && text <= '\u9FFF';
+}
+
 /** Two or more characters of a compound. The middle of four lies across its halves: 不好|意思. */
 export function isPartOfCompound(word: Word, { from, to }: Range): boolean {
   const part = word.text.slice(from - word.from, to - word.from);

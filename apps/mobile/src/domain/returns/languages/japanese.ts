@@ -1,6 +1,14 @@
-import { type Analysis, gapBefore, type Range, type Word, wordAt, wordsIn } from '../analysis';
+import {
+  type Analysis,
+  gapBefore,
+  neighbour,
+  type Range,
+  type Word,
+  wordAt,
+  wordsIn,
+} from '../analysis';
 import { crossesPause } from '../boundaries';
-import { agreeInKanji, hanOf, isAllHan, isOtherHanWord, isPartOfCompound } from './han';
+import { agreeInKanji, hanOf, isAllHan, isOneHan, isOtherHanWord, isPartOfCompound } from './han';
 import { conjugation } from './japaneseConjugation';
 import type { LanguageRules, RespelledText } from './languageRules';
 
@@ -8,9 +16,12 @@ const DRAWL = /^[ーぁぃぅぇぉっ]+$/;
 const KATAKANA = /[ァ-ヺｦ-ﾝ]/;
 const PARTICLE = /^[にとのな]$/;
 const NUMERALS = /^[\d一二三四五六七八九十百千万何数]+/;
+const GRAMMAR_PATTERN = /^[〜～~]/;
+const COMPOUND_PARTS = new Set(['noun', 'name', 'suffix']);
 const HONORIFIC = /^[おご御]$/;
 /** Kana this long spell one thing only, however they are split into words. */
 const UNMISTAKABLE_KANA = 5;
+const LONGEST_MISPARSED = 3;
 const SHORTEST_RESPELLED = 3;
 
 function isGrammar({ pos }: Word): boolean {
@@ -21,7 +32,7 @@ function standsInside(word: Word, part: Range): boolean {
   const before = word.text.slice(0, part.from - word.from);
   const after = word.text.slice(part.to - word.from);
   if (HONORIFIC.test(before) && !after) return hanOf(word.text.slice(1)).length > 0;
-  if (!before && DRAWL.test(after)) return !KATAKANA.test(word.written);
+  if (!before && DRAWL.test(after)) return word.pos !== 'verb' && !KATAKANA.test(word.written);
   const length = part.to - part.from;
   // A counter of one kanji is another word (本 in 三本); 時間 and セット are themselves.
   if (word.pos === 'number')
@@ -36,6 +47,16 @@ function isVerbOrGrammar(word: Word): boolean {
   return word.pos === 'verb' || isGrammar(word);
 }
 
+/** A few kana are also other words run together: もし is not in 気|も|し|ます, nor まし in まし|た. */
+function isParsedOtherwise(phrase: Analysis, first: Word): boolean {
+  const word = phrase.words[0]!;
+  if (phrase.text.length > LONGEST_MISPARSED) return false;
+  if (GRAMMAR_PATTERN.test(phrase.original) || word.pos === 'conjunction') return false;
+  if (word.lemma === first.lemma) return word.lemma === 'ない' && word.pos !== first.pos;
+  if (isGrammar(word)) return false;
+  return isVerbOrGrammar(first) || (word.pos === 'verb' && word.text !== first.text);
+}
+
 /** Folding kana makes タイ the ending of 帰りたい, and イカ the start of いかない. */
 function isOtherKanaWord(phrase: Analysis, line: Analysis, range: Range): boolean {
   const heard = wordsIn(line, range);
@@ -44,7 +65,9 @@ function isOtherKanaWord(phrase: Analysis, line: Analysis, range: Range): boolea
   if (KATAKANA.test(word.written) !== KATAKANA.test(first.written)) {
     return isVerbOrGrammar(word) ? !heard.some(isVerbOrGrammar) : isVerbOrGrammar(first);
   }
-  if (!phrase.hasTokens || phrase.words.length > 1) return false;
+  if (!phrase.hasTokens) return false;
+  if (isParsedOtherwise(phrase, first)) return true;
+  if (phrase.words.length > 1) return false;
   // でも opens a sentence, and is something else in 誰でも.
   if (word.pos === 'conjunction')
     return isGrammar(first) && range.from > 0 && !gapBefore(line, range.from);
@@ -70,10 +93,36 @@ function isReadOtherwise(phrase: Analysis, line: Analysis, range: Range): boolea
   return !unvoiced(compound.reading).includes(unvoiced(word.reading).replace(/[きくちつ]$/, ''));
 }
 
+/** One kanji read another way (方 as ほう or かた), or a noun against a verb: 思い in 思いました. */
+function isOtherUse({ words, text }: Analysis, line: Analysis, { from }: Range): boolean {
+  const [word, heard] = [words[0], wordAt(line, from)];
+  if (words.length !== 1 || word?.pos !== 'noun' || heard?.text !== text) return false;
+  // A suffix that follows nothing is a slip of the tagger, and so is its reading.
+  if (heard.pos === 'suffix' && !neighbour(line, heard, -1)) return false;
+  if (text.length === 1 && word.reading && word.reading !== heard.reading) return true;
+  const after = heard.pos === 'verb' ? neighbour(line, heard, 1) : undefined;
+  return after?.pos === 'auxiliary' || after?.text === 'て';
+}
+
+/** One kanji that ends a compound (3年|目), or lies beside another stray one (攻|殻). */
+function cutsUnlistedWord(line: Analysis, { from, to }: Range): boolean {
+  const word = to - from === 1 ? wordAt(line, from) : undefined;
+  if (!word || !isOneHan(word.text) || !COMPOUND_PARTS.has(word.pos)) return false;
+  const [before, after] = [neighbour(line, word, -1), neighbour(line, word, 1)];
+  if (word.pos === 'suffix' && before?.pos === 'number') return true;
+  return [before, after].some(
+    (other) => other && isOneHan(other.text) && COMPOUND_PARTS.has(other.pos),
+  );
+}
+
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
   if (phrase.text.length >= UNMISTAKABLE_KANA || !line.hasTokens) return false;
   if (hanOf(phrase.text).length === 0) return isOtherKanaWord(phrase, line, range);
-  return isOtherHanWord(phrase, line, range) || isReadOtherwise(phrase, line, range);
+  return (
+    isOtherUse(phrase, line, range) ||
+    isOtherHanWord(phrase, line, range) ||
+    isReadOtherwise(phrase, line, range)
+  );
 }
 
 function inKana({ words }: Analysis): RespelledText {
@@ -103,6 +152,9 @@ function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
   const [last, lastHeard] = [phrase.words.at(-1)!, heard.at(-1)!];
   if (isGrammar(last) !== isGrammar(lastHeard) && heard.length === phrase.words.length)
     return false;
+  if (phrase.text.length === 1 && last.lemma !== lastHeard.lemma) return false;
+  // With no kana to stand for the missing kanji, 風 is not 風邪.
+  if (isAllHan(text + phrase.text)) return false;
   // 模試 is not the 模し of 模した.
   if (isAllHan(phrase.text) && lastHeard.pos === 'verb' && hanOf(text).length < phrase.text.length)
     return false;
@@ -121,6 +173,7 @@ function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
 
 export const japanese: LanguageRules = {
   standsInside,
+  cutsUnlistedWord,
   isOtherWord,
   longestFragment: 1,
   respelling: { of: inKana, isSamePhrase },

@@ -1,5 +1,5 @@
-import { type Analysis, gapBefore, type Word, wordAt } from '../analysis';
-import { agreeInKanji } from './han';
+import { type Analysis, gapBefore, neighbour, type Word, wordAt } from '../analysis';
+import { agreeInKanji, isOneHan } from './han';
 import type { Inflection } from './languageRules';
 
 /** Politeness, tense, negation and the like: any of these may take another's place. */
@@ -76,14 +76,30 @@ function isStemAsNoun(stem: Word, line: Analysis): boolean {
   return after.text === 'に' && stem.lemma !== 'する' && NOUN_PARTS.has(before?.pos ?? '');
 }
 
+/** The tokenizer may take a noun's second kanji and the って after it for a verb: 気|分って. */
+function endsNoun(verb: Word, line: Analysis): boolean {
+  if (verb.text[1] !== 'っ' || neighbour(line, verb, 1)?.text !== 'て') return false;
+  const before = neighbour(line, verb, -1);
+  return before?.pos === 'noun' && isOneHan(before.text);
+}
+
+/** Short words share a lemma too readily: あのー with あの, 元 with ほん. */
+function isSameUninflected(a: Word, b: Word): boolean {
+  const isShort = Math.min(a.reading.length, b.reading.length) < SHORTEST_IN_KANA;
+  return agreeInKanji(a.text, b.text) && (!isShort || a.reading === b.reading);
+}
+
 function isForm(words: Word[], heard: Word[], line: Analysis): boolean {
-  if (words.length === 1 && isStemAsNoun(heard[0]!, line)) return false;
+  if (words.length === 1 && (isStemAsNoun(heard[0]!, line) || endsNoun(heard[0]!, line)))
+    return false;
+  // 安い is not the ending of 覚えやすい.
+  if (words[0]!.pos === 'adjective' && heard[0]!.pos === 'auxiliary') return false;
   return words.every((word, index) => {
     const other = heard[index]!;
     const isLast = index === words.length - 1;
     if (!isLast && word.text === other.text) return true;
     if (!isSameWord(word, other)) return false;
-    if (!conjugates(word) && !conjugates(other)) return agreeInKanji(word.text, other.text);
+    if (!conjugates(word) && !conjugates(other)) return isSameUninflected(word, other);
     if (word.text !== other.text && word.reading === other.reading) return true;
     return isLast && word.pos === other.pos;
   });

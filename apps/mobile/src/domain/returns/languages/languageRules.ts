@@ -29,6 +29,8 @@ export interface Inflection {
 export interface LanguageRules {
   /** Whether `part` of a longer word still stands for itself, as 会議 does in 会議室. */
   standsInside?(word: Word, part: Range): boolean;
+  /** Whether the range ends inside a word that the tokenizer did not know, and so took apart. */
+  cutsUnlistedWord?(line: Analysis, range: Range): boolean;
   /** Whether the same letters are plainly something else here. */
   isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean;
   /** Up to this many letters on one side of a comma belong to another clause. */

@@ -54,7 +54,7 @@ export function studyQueries(sql: Sql): StudyQueries {
     async wordingsAfter(revision, limit) {
       type Row = Omit<Wording, 'tokens'> & { revision: number; tokens: string };
       const rows = await sql.getAllAsync<Row>(
-        `SELECT wordings.revision, cardId, lang, phrase AS text, tokens
+        `SELECT wordings.revision, cardId, lang, phrase AS text, tokens, sourceSnippet
           FROM wordings CROSS JOIN cards ON cards.id = cardId
           WHERE wordings.revision > ? ORDER BY wordings.revision LIMIT ?`,
         [revision, limit],

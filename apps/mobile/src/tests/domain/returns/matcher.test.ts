@@ -90,6 +90,8 @@ const ROWS: Record<Lang, [phrase: string, line: string, gold: string | null][]> 
     ['売る::v', '初|売り:売る:v|に::p', null],
   ],
   zh: [
+    ['河', '是::v|河|井|真|也', null],
+    ['地:::dì', '高兴::a|地::p:de|走::v', null],
     ['问题', '没问题', '问题'],
     ['没问题', '沒:没|問題:问题', '沒問題'],
     ['玩', '玩儿', '玩'],
@@ -164,7 +166,12 @@ describe('in any line', () => {
         const tokens = line.tokens
           .filter((token) => token.start >= start && token.end <= end)
           .map((token) => ({ ...token, start: token.start - start, end: token.end - start }));
-        const phrase = { lang: line.lang, text: line.text.slice(start, end), tokens };
+        const phrase = {
+          ...line,
+          text: line.text.slice(start, end),
+          tokens,
+          sourceSnippet: line.text,
+        };
         expect(goldIn(line, phrase).some((gold) => gold.start < end && start < gold.end)).toBe(
           true,
         );
