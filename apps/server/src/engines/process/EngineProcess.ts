@@ -12,6 +12,7 @@ import type { EngineMethods, FromEngine, ToEngine } from './messages';
 const MAX_CRASHES_IN_A_ROW = 3;
 const RESTART_DELAY_MS = 200;
 const BACKGROUND_NICENESS = 19;
+const SERVER_TSCONFIG = fileURLToPath(new URL('../../../tsconfig.json', import.meta.url));
 
 export class EngineUnavailableError extends Error {
   override name = 'EngineUnavailableError';
@@ -48,6 +49,8 @@ function spawnWithoutCoreDumps(): ChildProcess {
       : ['/bin/sh', ['-c', 'ulimit -c 0 && exec "$0" "$@"', process.execPath, ...args]];
   // An engine's own output is dropped, since native libraries print their input when they fail.
   return spawn(command, commandArgs, {
+    // Otherwise tsx would compile the engine by whatever tsconfig the user's folder holds.
+    env: { ...process.env, TSX_TSCONFIG_PATH: SERVER_TSCONFIG },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
