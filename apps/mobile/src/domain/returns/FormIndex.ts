@@ -39,6 +39,16 @@ function isAsWritten({ words }: Analysis, heard: Word[]): boolean {
   return true;
 }
 
+/** Each node once. Most words are under one key at most, and then nothing is copied. */
+function nodesUnder(longer: Map<string, Node[]>, keys: string[]): Node[] | undefined {
+  let nodes: Node[] | undefined;
+  for (let at = 0; at < keys.length; at++) {
+    const more = longer.get(keys[at]!);
+    if (more) nodes = nodes ? [...new Set(nodes.concat(more))] : more;
+  }
+  return nodes;
+}
+
 /** A tree of words, which finds phrases in another tense or number. */
 export class FormIndex {
   private readonly root: Node = { words: [], entries: [] };
@@ -59,11 +69,9 @@ export class FormIndex {
   private walk({ words, longer }: Node, search: Search): void {
     const keys = search.keys[search.first + words.length];
     if (!longer || !keys) return;
-    const nodes =
-      keys.length === 1
-        ? longer.get(keys[0]!)
-        : new Set(keys.flatMap((key) => longer.get(key) ?? []));
-    for (const next of nodes ?? []) {
+    const nodes = nodesUnder(longer, keys) ?? [];
+    for (let at = 0; at < nodes.length; at++) {
+      const next = nodes[at]!;
       if (next.entries.length > 0) this.judge(next, search);
       if (next.longer) this.walk(next, search);
     }

@@ -14,12 +14,13 @@ export class Matcher {
     en: new LanguageIndex(english),
     zh: new LanguageIndex(chinese),
   };
-  /** A card's earlier wording stays in its index, and is passed over. */
   private readonly current = new Map<string, Entry>();
 
   /** Adds a card, or replaces its wording. */
   put(wording: Wording): void {
-    const entry = { cardId: wording.cardId, phrase: analyse(wording) };
+    const entry = { cardId: wording.cardId, phrase: analyse(wording), isReplaced: false };
+    const earlier = this.current.get(entry.cardId);
+    if (earlier) earlier.isReplaced = true;
     this.current.set(entry.cardId, entry);
     if (entry.phrase.text) this.indexes[wording.lang].add(entry);
   }
@@ -30,7 +31,7 @@ export class Matcher {
     const found = new Map<Entry, GoldSpan[]>();
     const spans: GoldSpan[] = [];
     this.indexes[source.lang].search(line, (entry, { from, to }) => {
-      if (this.current.get(entry.cardId) !== entry) return;
+      if (entry.isReplaced) return;
       const span = { cardId: entry.cardId, start: line.starts[from]!, end: line.ends[to - 1]! };
       const earlier = found.get(entry);
       if (earlier?.some((other) => overlaps(other, span))) return;

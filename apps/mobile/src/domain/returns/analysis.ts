@@ -37,6 +37,8 @@ export interface Analysis extends NormalisedText {
 export interface Entry {
   cardId: string;
   phrase: Analysis;
+  /** A card's earlier wording stays in its index, and is passed over. */
+  isReplaced: boolean;
 }
 
 export type Report = (entry: Entry, range: Range) => void;
