@@ -33,7 +33,7 @@ const NEVER_SAID: [Lang, string][] = [
   ['zh', '靠谱'],
   ['en', 'touch base'],
 ];
-const CLIPS_PER_LANGUAGE = 2;
+const CLIPS_PER_LANGUAGE = 3;
 
 /** People's voices if a clips folder was given, each with the phrase that one tap would save. */
 async function speechOf({ lexicon, voice }: Engines) {

@@ -1,5 +1,5 @@
 export const onboarding = {
-  title: 'Learn from the conversations you are in',
+  title: 'Learn from real conversations',
   promises: {
     listen: 'Read Japanese, English and Chinese in your own language as they are spoken.',
     save: 'Save a phrase with one tap, and study it.',

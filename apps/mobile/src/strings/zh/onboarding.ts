@@ -1,7 +1,7 @@
 import type { Strings } from '..';
 
 export const onboarding: Strings['onboarding'] = {
-  title: '从你身边的对话中学习',
+  title: '从身边的对话学起',
   promises: {
     listen: '日语、英语和中文，边听边用你的语言读。',
     save: '轻点一下保存短语，随后复习。',
