@@ -44,12 +44,20 @@ async function rewriteCard(tables: Tables, before: CardRecord, after: CardRecord
   }
 }
 
+async function absorbCard(tables: Tables, record: CardRecord, cardId: string): Promise<void> {
+  // Shadowing scores are in no record, so they would go with the card.
+  for (const { id } of await tables.shadowAttempts.ofCard(record.card.id)) {
+    await tables.shadowAttempts.update(id, { cardId });
+  }
+  await tables.cards.remove(record.card.id);
+  // It lives on, so this was no deletion.
+  await tables.deletedCards.remove(idsOf(record));
+  await tables.unsentCards.remove(idsOf(record));
+}
+
 export async function writeCardRecords(tables: Tables, changes: RecordChange[]): Promise<void> {
-  for (const record of changes.flatMap(({ absorbed }) => absorbed)) {
-    await tables.cards.remove(record.card.id);
-    // It lives on, so this was no deletion.
-    await tables.deletedCards.remove(idsOf(record));
-    await tables.unsentCards.remove(idsOf(record));
+  for (const { after, absorbed } of changes) {
+    for (const record of absorbed) await absorbCard(tables, record, after.card.id);
   }
   // A card may be about to take the phrase that another is about to give up.
   for (const { before, after } of changes) {
