@@ -9,6 +9,7 @@ import type { Settings } from './settings';
 export interface ServerContext {
   settings: Settings;
   database: Database;
+  /** Each is replaced once it has loaded, so look it up for each request. */
   engines: Engines;
   clock: Clock;
   ledger: Ledger;

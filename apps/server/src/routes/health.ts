@@ -9,9 +9,10 @@ export const healthRoutes: Routes = async (app, { engines, settings }) => {
       explainer: engines.explainer.state(),
       testPurchases: settings.TEST_PURCHASES,
     };
-    if (engines.listener.state() === 'ready') return health;
+    const state = engines.listener.state();
+    if (state === 'ready') return health;
     return reply
       .status(503)
-      .send({ code: 'engine_down', message: 'The recogniser is not running.', ...health });
+      .send({ code: 'engine_down', message: `The recogniser is ${state}.`, ...health });
   });
 };

@@ -11,9 +11,11 @@ const SWITCHED_OFF: TextModel = {
   generate: () => Promise.reject(new EngineUnavailableError('The model is switched off.')),
 };
 
+export const isSwitchedOff = (source: string): boolean => /^(none|off)$/i.test(source.trim());
+
 export function startTextModel(role: Role, settings: Settings): TextModel {
   const source = (role === 'translator' ? settings.TRANSLATOR : settings.EXPLAINER).trim();
-  if (/^(none|off)$/i.test(source)) return SWITCHED_OFF;
+  if (isSwitchedOff(source)) return SWITCHED_OFF;
   const isServer = /^https?:/.test(source) && URL.canParse(source) && !/\.gguf($|\?)/.test(source);
   return isServer
     ? new RemoteModel(role, new URL(source))
