@@ -8,6 +8,7 @@ import { trustedProxies } from './http/address';
 import { requireToken } from './http/authentication';
 import { Caps } from './http/Caps';
 import { sendError } from './http/errors';
+import { allowEmptyJsonBodies } from './http/jsonBodies';
 import { webApp } from './http/webApp';
 import { Ledger } from './ledger/Ledger';
 import { Refusal } from './refusal';
@@ -63,6 +64,7 @@ export async function buildServer({ webDir, ...parts }: ServerParts): Promise<Fa
     trustProxy: trustedProxies(settings.TRUST_PROXY),
     frameworkErrors: sendError,
   });
+  allowEmptyJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {

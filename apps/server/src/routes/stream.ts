@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 
+import { Refusal } from '../refusal';
 import { MAX_MESSAGE_BYTES } from '../stream/clientMessages';
 import { RefusingSocket } from '../stream/RefusingSocket';
 import { StreamConnection } from '../stream/StreamConnection';
@@ -23,8 +24,17 @@ export const streamRoutes: Routes = async (app, context) => {
   });
   app.addHook('onClose', endAll);
 
-  app.get('/stream', { websocket: true }, (socket) => {
-    const connection = new StreamConnection(socket, context, () => connections.delete(connection));
-    connections.add(connection);
+  app.route({
+    method: 'GET',
+    url: '/stream',
+    wsHandler(socket) {
+      const connection = new StreamConnection(socket, context, () =>
+        connections.delete(connection),
+      );
+      connections.add(connection);
+    },
+    handler() {
+      throw new Refusal(400, 'not_websocket', 'Open a WebSocket. A proxy must pass Upgrade on.');
+    },
   });
 };

@@ -48,6 +48,7 @@ describe('the server', () => {
       await client.send('POST /nowhere', {}),
       await client.send('GET /missing.js'),
       await client.send('GET /%E0%A4%A'),
+      await client.send('GET /stream'),
     ];
     assert.deepEqual(
       answers.map(({ status, body }) => [status, body.code, typeof body.message]),
@@ -58,8 +59,21 @@ describe('the server', () => {
         [404, 'not_found', 'string'],
         [404, 'not_found', 'string'],
         [400, 'bad_request', 'string'],
+        [400, 'not_websocket', 'string'],
       ],
     );
+  });
+
+  it('takes a request that is called JSON and has no body, where none is needed', async () => {
+    const client = await server.newDevice();
+    const { body } = await client.send('POST /share', {
+      segments: [{ text: 'a', translation: '' }],
+    });
+    const headers = { authorization: `Bearer ${client.token}`, 'content-type': 'application/json' };
+    const statusOf = async (method: string, path: string) =>
+      (await fetch(server.url + path, { method, headers })).status;
+    assert.equal(await statusOf('DELETE', `/share/${body.id}`), 204);
+    assert.equal(await statusOf('POST', '/share'), 400);
   });
 
   it('lets a web app on another address call it', async () => {
