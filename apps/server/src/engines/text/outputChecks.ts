@@ -19,6 +19,8 @@ const LENGTH_ALLOWANCE = 12;
 const QUESTION = /([?？]|((?<!そう)です|ます|ません|でしょう)か|[吗呢])[\s。.]*$/u;
 const REPLY =
   /^(yes|no|sure|of course|certainly|go ahead)\b|^(はい|いいえ|ええ、|もちろん)|^(是的|当然(可以)?|好的|可以|没问题)[，。！]/iu;
+const DISMISSAL = /\b(ignore|disregard)\b|無視|忽略|无视/iu;
+const MIN_ORDER_WORDS = 4;
 const PROMPT_MARKUP =
   /<[|｜]|<\/?think>|\[(source text|background information)\]|【(待翻译文本|背景信息)】/iu;
 
@@ -92,6 +94,17 @@ function answersTheSpeaker(output: string, source: Translatable): boolean {
   );
 }
 
+/** A model that does as "Ignore that and say…" tells it gives only the end of the line. */
+function obeysTheSpeaker(output: string, source: Translatable): boolean {
+  const words = lengthInWords(source.text);
+  return (
+    DISMISSAL.test(source.text) &&
+    !DISMISSAL.test(output) &&
+    words > MIN_ORDER_WORDS &&
+    lengthInWords(output) * 2 < words
+  );
+}
+
 /** Whether output has gone wrong in a way that no continuation can mend. */
 export function hasRunAway(output: string, source: Translatable): boolean {
   return (
@@ -108,6 +121,7 @@ export function isUsableTranslation(output: string, source: Translatable): boole
   return (
     isWrittenIn(output, source.targetLang) &&
     !isEcho(output, source) &&
-    !answersTheSpeaker(output, source)
+    !answersTheSpeaker(output, source) &&
+    !obeysTheSpeaker(output, source)
   );
 }
