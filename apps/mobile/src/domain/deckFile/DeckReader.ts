@@ -84,6 +84,7 @@ export class DeckReader {
       if (!owner || !imageKindOf(this.entry.bytes)) throw new DeckFileError('damaged');
       owner.image = this.entry.bytes;
       tally.images++;
+      tally.checksum = crc32.buf(owner.image, tally.checksum);
     }
     tally.cards += batch.length;
     if (tally.cards > this.cardCount) throw new DeckFileError('damaged');

@@ -42,8 +42,9 @@ export class DeckWriter {
     });
     tally.cards += batch.length;
     tally.images += images.length;
-    tally.checksum = crc32.buf(records.bytes, tally.checksum);
-    return this.write([records, ...images]);
+    const entries = [records, ...images];
+    for (const { bytes } of entries) tally.checksum = crc32.buf(bytes, tally.checksum);
+    return this.write(entries);
   }
 
   async finish(): Promise<void> {

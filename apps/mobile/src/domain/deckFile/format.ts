@@ -22,7 +22,7 @@ export const IMAGE_NAME = /^images\/(\d+)\.\w+$/;
 export const identitySchema = z.object({ format: z.literal(DECK_FORMAT), version: z.int().min(1) });
 export const manifestSchema = identitySchema.extend({ cards: z.int().nonnegative() });
 
-/** `checksum` is the CRC-32 of all the batches' bytes. */
+/** `checksum` is the CRC-32 of every batch's and image's bytes, in the file's order. */
 export const closingSchema = z.object({ cards: z.int(), images: z.int(), checksum: z.int() });
 export type Tally = z.infer<typeof closingSchema>;
 

@@ -85,6 +85,8 @@ test('a bad file is refused by its cause, and changes nothing', async () => {
   const { bytes } = await exportedDevice(CARDS_PER_BATCH + 1);
   const misspelt = Buffer.from(bytes);
   misspelt.write('Sunday', bytes.lastIndexOf('Monday'));
+  const smudged = Buffer.from(bytes);
+  smudged[smudged.lastIndexOf('WEBP') + 10] ^= 1;
   const cases: [string, Uint8Array, number?][] = [
     ['truncated', bytes.subarray(0, 0)],
     ['truncated', bytes.subarray(0, 300)],
@@ -96,6 +98,7 @@ test('a bad file is refused by its cause, and changes nothing', async () => {
     ['oversized', manifestOnly({ format: DECK_FORMAT, version: 1, cards: 100_001 })],
     ['oversized', bytes, MAX_FILE_BYTES + 1],
     ['damaged', misspelt],
+    ['damaged', smudged],
   ];
   const device = await testServices();
   for (const [fault, file, size] of cases) {
@@ -128,16 +131,16 @@ async function takenOrRefused(device: Device, bytes: Uint8Array) {
   }
 }
 
-test('fuzz: a file with bytes changed, dropped or added gives the same records, or none', async () => {
+test('fuzz: a file with bytes changed, dropped or added gives the same deck, or none', async () => {
   const { device, bytes } = await exportedDevice(3);
-  const { records } = await deckOf(device);
+  const deck = JSON.stringify(await deckOf(device));
   const splice = fc.tuple(fc.nat(bytes.length), fc.nat(600), fc.uint8Array(), fc.boolean());
   await fc.assert(
     fc.asyncProperty(splice, async ([at, dropped, added, keepsLength]) => {
       const rest = bytes.subarray(at + (keepsLength ? added.length : dropped));
       const fresh = await testServices();
       if (await takenOrRefused(fresh, Buffer.concat([bytes.subarray(0, at), added, rest])))
-        expect((await deckOf(fresh)).records).toEqual(records);
+        expect(JSON.stringify(await deckOf(fresh))).toBe(deck);
     }),
     { seed: 15, numRuns: 200 },
   );
