@@ -89,6 +89,16 @@ describe('a live Session', { concurrency: 3 }, () => {
     await until('the line', () => phone.query('SELECT 1 FROM segments').length === 1);
   });
 
+  test('pauses when the microphone stops with no event, and resumes', async (context) => {
+    const phone = await listeningPhone(context);
+    phone.switches.isMicrophoneDead = true;
+    await until('the pause', () => phone.state.halt === 'microphoneStopped');
+    phone.switches.isMicrophoneDead = false;
+    await phone.listen();
+    phone.listener.say(LINE);
+    await until('the line', () => phone.query('SELECT 1 FROM segments').length === 1);
+  });
+
   test('keeps a line through a full disk, and counts its return once', async (context) => {
     const phone = await listeningPhone(context);
     phone.switches.isDiskFull = true;
