@@ -16,6 +16,6 @@ export interface UserFiles {
   /** Null if the user cancels. */
   choose(): Promise<IncomingFile | null>;
   create(name: string, mimeType: string): OutgoingFile;
-  /** Removes the copy of the last export that the share sheet was given. */
+  /** Removes the app's temporary copies, such as the last export that the share sheet was given. */
   discardCopies(): void;
 }

@@ -3,6 +3,8 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { Images } from '@/domain/ports/images';
 
+import { appendBytes } from './appendBytes';
+
 const folder = new Directory(Paths.document, 'scenes');
 
 function existing(name: string): File | null {
@@ -12,8 +14,7 @@ function existing(name: string): File | null {
 
 export const images: Images = {
   async write(files) {
-    folder.create({ idempotent: true });
-    for (const { name, bytes } of files) new File(folder, name).write(bytes);
+    for (const { name, bytes } of files) appendBytes(new File(folder, name), bytes);
   },
   read: async (name) => existing(name)?.bytes() ?? null,
   async show(name) {

@@ -1,16 +1,26 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { UserFiles } from '@/domain/ports/userFiles';
 
-const outbox = new Directory(Paths.cache, 'exports');
+import { appendBytes } from './appendBytes';
+import { emptyScratch, scratchFile } from './scratch';
+
+async function chooseCopy(): Promise<File | null> {
+  // iOS hands over a copy already. Asked for another, the picker would leave that one behind.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' });
+  if (!assets?.[0]) return null;
+  const copy = scratchFile('chosen');
+  await new File(assets[0].uri).move(copy, { overwrite: true });
+  return copy;
+}
 
 export const userFiles: UserFiles = {
   async choose() {
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
-    if (!asset) return null;
-    const copy = new File(asset.uri);
+    const copy = await chooseCopy();
+    if (!copy) return null;
     const handle = copy.open(FileMode.ReadOnly);
     return {
       size: copy.size,
@@ -20,23 +30,20 @@ export const userFiles: UserFiles = {
       },
       close() {
         handle.close();
-        copy.delete();
+        if (copy.exists) copy.delete();
       },
     };
   },
 
   create(name, mimeType) {
     // Not on handing over: on Android the receiving app may read the file long after that.
-    userFiles.discardCopies();
-    const file = new File(outbox, name);
-    file.create({ intermediates: true });
+    emptyScratch();
+    const file = scratchFile(name);
     return {
-      append: async (bytes) => file.write(bytes, { append: true }),
+      append: async (bytes) => appendBytes(file, bytes),
       handOver: () => shareAsync(file.uri, { mimeType }),
     };
   },
 
-  discardCopies() {
-    if (outbox.exists) outbox.delete();
-  },
+  discardCopies: emptyScratch,
 };

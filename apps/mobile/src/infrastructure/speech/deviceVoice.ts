@@ -1,9 +1,10 @@
 import type { Lang } from '@lts/protocol';
-import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { DeviceVoice } from '@/domain/ports/deviceVoice';
+
+import { preparePlayback } from '../playback/preparePlayback';
 
 const REGIONS: Record<Lang, string> = { ja: 'JP', en: 'US', zh: 'CN' };
 
@@ -18,8 +19,7 @@ function stop(): Promise<void> {
 async function prepareOnPhone(lang: Lang): Promise<void> {
   const voices = await Speech.getAvailableVoicesAsync();
   if (!voices.some(({ language }) => language.startsWith(lang))) throw new Error('No such voice.');
-  // iOS stays record-only after the microphone stops.
-  await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+  await preparePlayback();
 }
 
 export const deviceVoice: DeviceVoice = {
