@@ -1,4 +1,4 @@
-import type { Analysis, Entry, Report, Word } from './analysis';
+import type { Analysis, Entry, Range, Report, Word } from './analysis';
 import { crossesPause } from './boundaries';
 import type { Inflection } from './languages/languageRules';
 import { splitsContraction } from './latinWords';
@@ -57,6 +57,7 @@ export class FormIndex {
 
   add(entry: Entry): void {
     const core = this.inflection.core(entry.phrase.words);
+    if (this.inflection.isFixed(entry.phrase, core)) return;
     core.reduce((node, word) => this.extend(node, word), this.root).entries.push(entry);
   }
 
@@ -69,11 +70,20 @@ export class FormIndex {
   private walk({ words, longer }: Node, search: Search): void {
     const keys = search.keys[search.first + words.length];
     if (!longer || !keys) return;
-    const nodes = nodesUnder(longer, keys) ?? [];
+    const nodes = nodesUnder(longer, keys);
+    if (!nodes) return;
+    const heard = search.line.words.slice(search.first, search.first + words.length + 1);
+    // Many forms of one phrase meet here, and what depends on the line alone is worked out once.
+    let range: Range | null | undefined;
     for (let at = 0; at < nodes.length; at++) {
       const next = nodes[at]!;
-      if (next.entries.length > 0) this.judge(next, search);
       if (next.longer) this.walk(next, search);
+      const { entries } = next;
+      if (entries.length === 0 || range === null) continue;
+      if (entries.length === 1 && isAsWritten(entries[0]!.phrase, heard)) continue;
+      if (!this.inflection.isForm(next.words, heard, search.line)) continue;
+      range ??= this.rangeOf(heard, search);
+      if (range) this.reportEntries(entries, heard, range, search);
     }
   }
 
@@ -87,16 +97,24 @@ export class FormIndex {
     return added;
   }
 
-  private judge({ words, entries }: Node, { line, first, report }: Search): void {
-    const heard = line.words.slice(first, first + words.length);
-    if (entries.length === 1 && isAsWritten(entries[0]!.phrase, heard)) return;
-    if (!this.inflection.isForm(words, heard, line)) return;
-    const last = line.words[this.inflection.lastOfEnding(line, first + words.length - 1)]!;
+  /** The words heard with their ending, or null if they are no form of anything. */
+  private rangeOf(heard: Word[], { line, first }: Search): Range | null {
+    if (this.inflection.isFixed(line, heard)) return null;
+    const last = line.words[this.inflection.lastOfEnding(line, first + heard.length - 1)]!;
     const range = { from: heard[0]!.from, to: last.to };
-    if (splitsContraction(line, range)) return;
-    for (const entry of entries) {
+    return splitsContraction(line, range) ? null : range;
+  }
+
+  private reportEntries(
+    entries: Entry[],
+    heard: Word[],
+    range: Range,
+    { line, report }: Search,
+  ): void {
+    for (let at = 0; at < entries.length; at++) {
+      const entry = entries[at]!;
       if (isAsWritten(entry.phrase, heard) || crossesPause(entry.phrase, line, heard)) continue;
-      report(entry, range);
+      if (!this.inflection.isOtherUse?.(entry.phrase, heard, line)) report(entry, range);
     }
   }
 }

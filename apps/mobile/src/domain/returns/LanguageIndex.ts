@@ -17,7 +17,8 @@ export class LanguageIndex {
   add(entry: Entry): void {
     const { respelling } = this.rules;
     this.written.add(entry.phrase.text, entry);
-    if (respelling) this.respelled.add(respelling.of(entry.phrase).text, entry);
+    const respelled = respelling?.of(entry.phrase).text ?? '';
+    if (respelling && respelled.length >= respelling.shortest) this.respelled.add(respelled, entry);
     this.forms?.add(entry);
   }
 

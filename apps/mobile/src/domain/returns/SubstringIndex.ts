@@ -31,7 +31,9 @@ export class SubstringIndex<Value> {
         SHORT_LENGTHS) {
         const to = from + length;
         const values = to <= line.length && !isSolid[to] && this.values.get(line.slice(from, to));
-        if (values) for (const value of values) visit(value, { from, to });
+        if (!values) continue;
+        const range = { from, to };
+        for (let at = 0; at < values.length; at++) visit(values[at]!, range);
       }
     }
   }

@@ -26,6 +26,8 @@ export interface Analysis extends NormalisedText {
   original: string;
   /** For a phrase, the line that it was saved from. */
   sourceSnippet: string | undefined;
+  /** Where the phrase stands in that line; -1 for a line, and a phrase that was typed or corrected. */
+  placeInSource: number;
   /** False where the words are only a guess from the script. */
   hasTokens: boolean;
   words: Word[];
@@ -47,6 +49,19 @@ type Source = Omit<Wording, 'cardId'>;
 
 function roughTokens(source: Source): Token[] {
   return selectableWords(source).map((span) => ({ ...span, lemma: '', reading: '', pos: 'other' }));
+}
+
+function isInsideLatinWord(text: string, position: number): boolean {
+  return position > 0 && /[a-z]{2}/i.test(text.slice(position - 1, position + 1));
+}
+
+function findInSource({ text, sourceSnippet: line }: Source): number {
+  if (!line || !text) return -1;
+  let at = line.indexOf(text);
+  while (at >= 0 && (isInsideLatinWord(line, at) || isInsideLatinWord(line, at + text.length))) {
+    at = line.indexOf(text, at + 1);
+  }
+  return at;
 }
 
 export function analyse(source: Source): Analysis {
@@ -75,7 +90,18 @@ export function analyse(source: Source): Analysis {
     });
   }
   const { lang, text: original, sourceSnippet } = source;
-  return { lang, original, sourceSnippet, text, starts, ends, hasTokens, words, wordIndexes };
+  return {
+    lang,
+    original,
+    sourceSnippet,
+    placeInSource: findInSource(source),
+    text,
+    starts,
+    ends,
+    hasTokens,
+    words,
+    wordIndexes,
+  };
 }
 
 export function wordAt({ words, wordIndexes }: Analysis, position: number): Word | undefined {

@@ -100,9 +100,9 @@ export function standsInLine(
   range: Range,
   rules: LanguageRules,
 ): boolean {
-  if (splitsContraction(line, range)) return false;
+  const isScrap = splitsContraction(line, range) || rules.cutsUnlistedWord?.(line, range, phrase);
   // In the line that it came from, the learner has chosen where the phrase ends.
-  if (rules.cutsUnlistedWord?.(line, range) && phrase.sourceSnippet !== line.original) return false;
+  if (isScrap && phrase.sourceSnippet !== line.original) return false;
   if (isExactly(phrase, line, range)) return true;
   return (
     !cutsWord(line, range, rules) &&

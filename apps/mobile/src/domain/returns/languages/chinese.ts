@@ -4,8 +4,14 @@ import { cutsUnlistedWord } from './chineseStrays';
 import { isOtherHanWord, isPartOfCompound } from './han';
 import type { LanguageRules, RespelledText } from './languageRules';
 
-/** The dictionary has these as one word, but 有 and 是 go with what follows them. */
-const ADVERB_AND_VERB = /^[还還只就也都真总總][有是]$/;
+/** The dictionary has these as one word, but 有 goes with a question word that follows it. */
+const ADVERB_AND_VERB = /^[还還只就也都]有$/;
+const ASKS_WHAT = /^有(?:哪|什|啥|谁|誰|多少|几|幾)/;
+const OPENS = /[《〈“‘「『（(【]/;
+const CLOSES = /[》〉”’」』）)】]/;
+const COMMA = /[,，、;；:：]/;
+/** Up to this many hanzi on one side of a comma are no clause of their own. */
+const LONGEST_SCRAP = 2;
 
 const TAKES_CLAUSE = new Set('知道 记得 觉得 听说 认为 喜欢 了解 清楚 看过 听过 去过'.split(' '));
 
@@ -45,6 +51,40 @@ function endsAtComma(phrase: Analysis, line: Analysis, range: Range): boolean {
   );
 }
 
+/** Only the end of a title or a quotation, with what follows it; or only its start. */
+function cutsBracket(phrase: Analysis, line: Analysis, { from, to }: Range, at: number): boolean {
+  const gap = gapBefore(line, at);
+  if (gapBefore(phrase, at - from).trim()) return false;
+  const upTo = line.original.slice(line.ends[from - 1] ?? 0, line.starts[at]);
+  const onFrom = line.original.slice(line.starts[at], line.starts[to]);
+  return (OPENS.test(gap) && !CLOSES.test(onFrom)) || (CLOSES.test(gap) && !OPENS.test(upTo));
+}
+
+/** 好的，谢谢 starts with a whole clause. 边上，很 only has the end of one. */
+function joinsScraps(phrase: Analysis, line: Analysis, { from, to }: Range, at: number): boolean {
+  if (!COMMA.test(gapBefore(line, at)) || gapBefore(phrase, at - from).trim()) return false;
+  if (wordAt(line, from)?.pos === 'interjection') return false;
+  const startsClause = from === 0 || gapBefore(line, from).trim() !== '';
+  return !startsClause && Math.min(at - from, to - at) <= LONGEST_SCRAP;
+}
+
+function runsOverPunctuation(phrase: Analysis, line: Analysis, range: Range): boolean {
+  for (let at = range.from + 1; at < range.to; at++) {
+    if (line.starts[at]! <= line.ends[at - 1]!) continue;
+    if (cutsBracket(phrase, line, range, at) || joinsScraps(phrase, line, range, at)) return true;
+  }
+  return false;
+}
+
+/** Part of a word may stand for itself, but not as a scrap of a phrase or of an idiom. */
+function takesWordApart(phrase: Analysis, line: Analysis, range: Range): boolean {
+  const heard = wordAt(line, range.from);
+  if (!heard || (heard.from === range.from && heard.to <= range.to)) return false;
+  if (ADVERB_AND_VERB.test(heard.text)) return !ASKS_WHAT.test(phrase.text);
+  const isIdiom = heard.text.length === 4 && heard.pos === 'other';
+  return isIdiom && heard.to === range.to && phrase.hasTokens && phrase.words[0]?.pos !== 'noun';
+}
+
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
   const [word, heard] = [phrase.words[0], wordAt(line, range.from)];
   if (word && heard && phrase.text.length === 1 && isReadOtherwise(word, heard)) return true;
@@ -58,7 +98,12 @@ function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
     heard.to >= range.to
   )
     return true;
-  return isOtherHanWord(phrase, line, range) || endsAtComma(phrase, line, range);
+  return (
+    isOtherHanWord(phrase, line, range) ||
+    takesWordApart(phrase, line, range) ||
+    endsAtComma(phrase, line, range) ||
+    runsOverPunctuation(phrase, line, range)
+  );
 }
 
 export const chinese: LanguageRules = {
@@ -67,6 +112,7 @@ export const chinese: LanguageRules = {
   isOtherWord,
   longestFragment: 1,
   respelling: {
+    shortest: 1,
     of: simplified,
     isSamePhrase: (phrase, line, range) => standsInLine(phrase, line, range, chinese),
   },

@@ -1,4 +1,5 @@
 import { type Analysis, gapBefore, neighbour, type Range, type Word, wordAt } from '../analysis';
+import { isInSetPhrase, isOtherClass } from './englishUses';
 import type { Inflection, LanguageRules } from './languageRules';
 
 const REGULAR_ENDING = /(?:ing|ed|es|s)$/;
@@ -7,9 +8,8 @@ const VOWEL = /[aeiouy]/;
 const FROZEN = new Set(
   'going to,used to,supposed to,got to,heads up,thanks to,goods,regards,cheers'.split(','),
 );
-/** In these, the first word is no form of its verb or noun. */
-const SET_PHRASES = new Set(['supposed to', 'sort of', 'kind of']);
 const NOUNS_AND_VERBS = new Set(['noun', 'name', 'verb']);
+const LONGEST_AFFIX = 3;
 const UNINFLECTED = new Set(['preposition', 'conjunction', 'interjection']);
 const OBJECTS = new Set(['me', 'him', 'her', 'us', 'them']);
 
@@ -54,17 +54,10 @@ function isPluralOfOther(plural: Word, other: Word): boolean {
   return !NOUNS_AND_VERBS.has(other.pos) || isTense(other);
 }
 
-function isInSetPhrase(word: Word, line: Analysis): boolean {
-  const next = neighbour(line, word, 1);
-  if (!next) return false;
-  const pair = `${word.text} ${next.text}`;
-  return SET_PHRASES.has(pair) || (pair === 'going to' && neighbour(line, next, 1)?.pos === 'verb');
-}
-
 /** With no other word to go by, "called" must not be taken for "a call", nor "meet" for "a meeting". */
 function isFormOfLoneWord(word: Word, heard: Word, line: Analysis): boolean {
   if (isAcronymOfOther(word, heard) || isHyphenated(line, heard)) return false;
-  if (UNINFLECTED.has(heard.pos) || isInSetPhrase(heard, line)) return false;
+  if (UNINFLECTED.has(heard.pos)) return false;
   if (isPluralOfOther(word, heard) || (word.pos !== 'verb' && isPluralOfOther(heard, word)))
     return false;
   if (word.lemma === heard.lemma) return !(isTense(word) && isNoun(heard, line));
@@ -79,9 +72,10 @@ function isFrozen(words: Word[]): boolean {
 
 const inflection: Inflection = {
   core: (words) => words,
+  isFixed: (text, words) =>
+    isFrozen(words) || (words.length === 1 && isInSetPhrase(text, words[0]!)),
   keys: ({ text, lemma }) => (text === lemma ? [stemOf(text)] : [stemOf(lemma), stemOf(text)]),
   isForm(core, heard, line) {
-    if (isFrozen(core) || isFrozen(heard)) return false;
     if (core.length === 1) return isFormOfLoneWord(core[0]!, heard[0]!, line);
     return core.every((word, index) => {
       const other = heard[index]!;
@@ -89,24 +83,60 @@ const inflection: Inflection = {
       return isRegularForm(word, other) || isRegularForm(other, word);
     });
   },
+  isOtherUse: (phrase, heard, line) =>
+    phrase.words.some((word, index) => {
+      const other = heard[index]!;
+      if (word.text === other.text) return false;
+      if (isOtherClass(phrase, word, line, other)) return true;
+      // "Kinds of" is not the "kind of" in "kind of late", but "had to" is "have to".
+      return heard.length === 2 && isInSetPhrase(phrase, word) !== isInSetPhrase(line, other);
+    }),
   lastOfEnding: (_line, index) => index,
 };
 
 /** Everyday words that are something else in capitals. */
 const ALSO_ACRONYMS = new Set(['it', 'us', 'who', 'am', 'led', 'sad', 'aids']);
 
+/** Capitals that also spell a short word, such as MAP. */
+const PRONOUNCEABLE = /^[^aeiou\d][aeiou][a-z]$/;
+
+function isCapitals(text: string): boolean {
+  return text === text.toUpperCase();
+}
+
 function isAcronymOfOther(a: Word, b: Word): boolean {
   if (!ALSO_ACRONYMS.has(a.text) && !ALSO_ACRONYMS.has(b.text)) return false;
-  const isCapitals = ({ written }: Word): boolean => written === written.toUpperCase();
-  return isCapitals(a) !== isCapitals(b);
+  return isCapitals(a.written) !== isCapitals(b.written);
 }
 
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
   const [word, heard] = [phrase.words[0], wordAt(line, range.from)];
-  return phrase.words.length === 1 && !!heard && isAcronymOfOther(word!, heard);
+  if (phrase.words.length !== 1 || !word || !heard) return false;
+  if (isAcronymOfOther(word, heard)) return true;
+  // Capitals say nothing where they were typed, or where a whole line has them.
+  return (
+    isCapitals(word.written) !== isCapitals(heard.written) &&
+    PRONOUNCEABLE.test(word.text) &&
+    phrase.placeInSource >= 0 &&
+    !isCapitals(phrase.sourceSnippet!) &&
+    !isCapitals(line.original)
+  );
+}
+
+/** "Set-up", "e-mail" and "twenty-five" are one word each. "Well-known" still holds "well". */
+function cutsUnlistedWord(line: Analysis, { from, to }: Range): boolean {
+  const { original, starts, ends } = line;
+  const bindsAt = (edge: number, outside: number): boolean => {
+    const [other, own] = [wordAt(line, outside), wordAt(line, outside < edge ? edge : edge - 1)];
+    if (!other || gapBefore(line, edge) !== '-') return false;
+    return other.text.length <= LONGEST_AFFIX || (other.pos === 'number' && own?.pos === 'number');
+  };
+  if (original[starts[from]! - 1] === '-' && bindsAt(from, from - 1)) return true;
+  return original[ends[to - 1]!] === '-' && bindsAt(to, to);
 }
 
 export const english: LanguageRules = {
+  cutsUnlistedWord,
   isOtherWord,
   longestFragment: Infinity,
   inflection,

@@ -10,6 +10,8 @@ import {
 import { crossesPause } from '../boundaries';
 import { agreeInKanji, hanOf, isAllHan, isOneHan, isOtherHanWord, isPartOfCompound } from './han';
 import { conjugation } from './japaneseConjugation';
+import { mayBeHomophones } from './japaneseHomophones';
+import { setPhraseAround } from './japaneseSetPhrases';
 import type { LanguageRules, RespelledText } from './languageRules';
 
 const DRAWL = /^[ーぁぃぅぇぉっ]+$/;
@@ -18,6 +20,10 @@ const PARTICLE = /^[にとのな]$/;
 const NUMERALS = /^[\d一二三四五六七八九十百千万何数]+/;
 const GRAMMAR_PATTERN = /^[〜～~]/;
 const COMPOUND_PARTS = new Set(['noun', 'name', 'suffix']);
+/** After a verb these are only grammar: the いる of 食べている is not "to be there". */
+const HELPERS = new Set('いる ある みる くる いく おく ほしい ない'.split(' '));
+const NOUNS = new Set(['noun', 'pronoun']);
+const LAUGH = /[はひふへほ]/;
 const HONORIFIC = /^[おご御]$/;
 /** Kana this long spell one thing only, however they are split into words. */
 const UNMISTAKABLE_KANA = 5;
@@ -41,6 +47,10 @@ function standsInside(word: Word, part: Range): boolean {
   if (!isPartOfCompound(word, part)) return false;
   // Other kana that follow are the word's own ending: 本当 is in 本当に, but 大人 not in 大人しい.
   return (!before && PARTICLE.test(after)) || isAllHan(before.slice(-1) + after.slice(0, 1));
+}
+
+function isInflected({ pos }: Word): boolean {
+  return pos === 'verb' || pos === 'adjective';
 }
 
 function isVerbOrGrammar(word: Word): boolean {
@@ -67,7 +77,11 @@ function isOtherKanaWord(phrase: Analysis, line: Analysis, range: Range): boolea
   }
   if (!phrase.hasTokens) return false;
   if (isParsedOtherwise(phrase, first)) return true;
+  // なくなる is not in でき|なく|なる.
+  if (word.pos === 'verb' && isGrammar(first) && heard.length > phrase.words.length) return true;
   if (phrase.words.length > 1) return false;
+  if (word.text.length <= 2 && isInflected(word) && NOUNS.has(first.pos))
+    return word.lemma !== first.lemma;
   // でも opens a sentence, and is something else in 誰でも.
   if (word.pos === 'conjunction')
     return isGrammar(first) && range.from > 0 && !gapBefore(line, range.from);
@@ -104,19 +118,47 @@ function isOtherUse({ words, text }: Analysis, line: Analysis, { from }: Range):
   return after?.pos === 'auxiliary' || after?.text === 'て';
 }
 
-/** One kanji that ends a compound (3年|目), or lies beside another stray one (攻|殻). */
-function cutsUnlistedWord(line: Analysis, { from, to }: Range): boolean {
-  const word = to - from === 1 ? wordAt(line, from) : undefined;
-  if (!word || !isOneHan(word.text) || !COMPOUND_PARTS.has(word.pos)) return false;
-  const [before, after] = [neighbour(line, word, -1), neighbour(line, word, 1)];
+function isStrayKanji(word: Word | undefined): boolean {
+  return !!word && isOneHan(word.text) && COMPOUND_PARTS.has(word.pos);
+}
+
+function cutsSetPhrase(line: Analysis, word: Word, { to }: Range, phrase: Analysis): boolean {
+  const reach = setPhraseAround(line, word);
+  if (!reach) return false;
+  const [back, on] = reach;
+  if (word.to === to) return back > 0 || word.from + on > to;
+  // An いけない that was saved from ないといけない comes back in it.
+  const own = phrase.words[0];
+  return back > 0 && !(own && setPhraseAround(phrase, own));
+}
+
+/** A piece of a set phrase, or one kanji that ends a compound (3年|目) or lies by another (攻|殻). */
+function cutsUnlistedWord(line: Analysis, range: Range, phrase: Analysis): boolean {
+  const word = wordAt(line, range.from);
+  if (!word) return false;
+  if (cutsSetPhrase(line, word, range, phrase)) return true;
+  if (word.text.length > 1) return false;
+  // One kana that runs on into others is a piece of a laugh or a cry: あ|はは.
+  if (word.pos === 'interjection' && word.to === range.to)
+    return !!neighbour(line, word, 1) && LAUGH.test(line.text[word.to]!);
+  if (!isStrayKanji(word)) return false;
+  const before = neighbour(line, word, -1);
+  if (word.to < range.to) return isStrayKanji(before) && !isGrammar(wordAt(line, word.to) ?? word);
   if (word.pos === 'suffix' && before?.pos === 'number') return true;
-  return [before, after].some(
-    (other) => other && isOneHan(other.text) && COMPOUND_PARTS.has(other.pos),
-  );
+  return isStrayKanji(before) || isStrayKanji(neighbour(line, word, 1));
+}
+
+function isOnlyHelper(phrase: Analysis, line: Analysis, { from }: Range): boolean {
+  const heard = wordAt(line, from);
+  if (heard?.pos !== 'auxiliary' || !HELPERS.has(heard.lemma)) return false;
+  const word = phrase.words[0];
+  return !!word && isInflected(word) && phrase.placeInSource >= 0;
 }
 
 function isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean {
-  if (phrase.text.length >= UNMISTAKABLE_KANA || !line.hasTokens) return false;
+  if (!line.hasTokens) return false;
+  if (isOnlyHelper(phrase, line, range)) return true;
+  if (phrase.text.length >= UNMISTAKABLE_KANA) return isOtherUse(phrase, line, range);
   if (hanOf(phrase.text).length === 0) return isOtherKanaWord(phrase, line, range);
   return (
     isOtherUse(phrase, line, range) ||
@@ -143,6 +185,14 @@ function inKana({ words }: Analysis): RespelledText {
   };
 }
 
+function mayBeOtherVerb(phrase: Analysis, heard: Word): boolean {
+  const word = phrase.words[0]!;
+  if (!isInflected(word) || word.reading !== heard.reading) return false;
+  const core = conjugation.core(phrase.words);
+  if (core.length > 1) return false;
+  return mayBeHomophones(word, heard) || conjugation.isFixed(phrase, core);
+}
+
 /** The two are read alike. Homophones abound, so that alone proves little. */
 function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
   const text = line.text.slice(range.from, range.to);
@@ -150,6 +200,11 @@ function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
   const heard = wordsIn(line, range);
   if (crossesPause(phrase, line, heard)) return false;
   const [last, lastHeard] = [phrase.words.at(-1)!, heard.at(-1)!];
+  if (isOnlyHelper(phrase, line, range) || cutsSetPhrase(line, heard[0]!, range, phrase))
+    return false;
+  if (mayBeOtherVerb(phrase, heard[0]!)) return false;
+  // No word starts after a small っ: 旬 is not in いっしゅん.
+  if (line.text[range.from - 1] === 'っ' && !gapBefore(line, range.from)) return false;
   if (isGrammar(last) !== isGrammar(lastHeard) && heard.length === phrase.words.length)
     return false;
   if (phrase.text.length === 1 && last.lemma !== lastHeard.lemma) return false;
@@ -176,6 +231,6 @@ export const japanese: LanguageRules = {
   cutsUnlistedWord,
   isOtherWord,
   longestFragment: 1,
-  respelling: { of: inKana, isSamePhrase },
+  respelling: { shortest: SHORTEST_RESPELLED, of: inKana, isSamePhrase },
   inflection: conjugation,
 };

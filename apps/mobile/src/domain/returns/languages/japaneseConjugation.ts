@@ -1,5 +1,8 @@
 import { type Analysis, gapBefore, neighbour, type Word, wordAt } from '../analysis';
+import { surroundings } from '../surroundings';
 import { agreeInKanji, isOneHan } from './han';
+import { dictionaryKana, hasDoubtfulLemma, mayBeHomophones } from './japaneseHomophones';
+import { setPhraseAround } from './japaneseSetPhrases';
 import type { Inflection } from './languageRules';
 
 /** Politeness, tense, negation and the like: any of these may take another's place. */
@@ -9,10 +12,15 @@ const MEANINGFUL_ENDINGS = new Set(
   'れる られる せる させる ちゃう じゃう しまう すぎる にくい やすい ながら'.split(' '),
 );
 const GUESSES = new Set(['でしょ', 'だろ']);
-const NOUN_PARTS = new Set(['noun', 'name', 'number', 'prefix', 'suffix']);
-const AFTER_NOUN = /^(?:が|の|を|です|でし)$/;
+/** What shows that a bare stem is a verb, where the tokenizer has not marked it as an ending. */
+const AFTER_STEM =
+  /^(?:[、,，]|[ただ][りら]?|[てで](?!す)|[ちじ]ゃ[ういっわえお]|と[きくい]|つつ|ながら|がち|そう|な[いかくきさ]|ま[すしせ]|ず|ば|[すや過]|にくい)/;
+/** 見に行く has a verb; 初売りに has none. */
+const PURPOSE = /^に[もはで]?[行い来きく出]/;
 const DICTIONARY_FORM = /[うくぐすつぬぶむる]$/;
-const TRAILING_KANA = /[ぁ-ゖ]+$/;
+/** What follows the stem in お聞きします and お待ちください. */
+const POLITE = /^(?:[しす]|いた|くださ|下さ|にな)/;
+const COMMAND = /(?:[えけげせてねべめれろ]|[さゃ]い)$/;
 const SHORTEST_IN_KANA = 3;
 const LINKS = new Set(['て', 'で', 'ば', 'たり', 'だり']);
 /** バー is not バ, but サーバー is サーバ. */
@@ -39,13 +47,9 @@ function keyOf({ lemma, pos }: Word): string {
 }
 
 /** The dictionary form in kana, where it is long enough to name one word: できる for 出来ます. */
-function kanaOf({ text, lemma, reading, pos }: Word): string | null {
-  if (pos !== 'verb' && pos !== 'auxiliary') return null;
-  const stem = text.replace(TRAILING_KANA, '');
-  if (!stem || !lemma.startsWith(stem)) return null;
-  const kana =
-    reading.slice(0, reading.length - text.length + stem.length) + lemma.slice(stem.length);
-  return kana.length >= SHORTEST_IN_KANA ? kana : null;
+function kanaOf(word: Word): string | null {
+  const kana = word.pos === 'verb' || word.pos === 'auxiliary' ? dictionaryKana(word) : null;
+  return kana && kana.length >= SHORTEST_IN_KANA ? kana : null;
 }
 
 function keys(word: Word): string[] {
@@ -65,15 +69,19 @@ function core(words: Word[]): Word[] {
 }
 
 /** A verb's stem with no ending is often part of another word: 初売り, 置き場所, 流し見る. */
-function isStemAsNoun(stem: Word, line: Analysis): boolean {
-  const after = wordAt(line, stem.to);
-  if (stem.pos !== 'verb' || !after || isPlainEnding(after, stem)) return false;
-  if (DICTIONARY_FORM.test(stem.text) || gapBefore(line, after.from)) return false;
-  if (MEANINGFUL_ENDINGS.has(after.lemma)) return false;
-  if (NOUN_PARTS.has(after.pos) || after.pos === 'verb' || AFTER_NOUN.test(after.text)) return true;
-  // 見に行く has a verb; 初売りに has none.
-  const before = wordAt(line, stem.from - 1);
-  return after.text === 'に' && stem.lemma !== 'する' && NOUN_PARTS.has(before?.pos ?? '');
+function isStemAsNoun(text: Analysis, stem: Word): boolean {
+  if (stem.pos !== 'verb' || (stem.text.length > 1 && DICTIONARY_FORM.test(stem.text)))
+    return false;
+  const next = wordAt(text, stem.to);
+  if (next && (isPlainEnding(next, stem) || MEANINGFUL_ENDINGS.has(next.lemma))) return false;
+  const { before, after } = surroundings(text, stem);
+  // A typed stem has nothing around it to go by.
+  if (!before && !after) return false;
+  if (AFTER_STEM.test(after) || PURPOSE.test(after)) return false;
+  if (before.endsWith('を') ? after.startsWith('に') : before.endsWith('お') && POLITE.test(after))
+    return false;
+  const isCommand = COMMAND.test(stem.text) && stem.text.length >= stem.lemma.length;
+  return !isCommand;
 }
 
 /** The tokenizer may take a noun's second kanji and the って after it for a verb: 気|分って. */
@@ -89,8 +97,21 @@ function isSameUninflected(a: Word, b: Word): boolean {
   return agreeInKanji(a.text, b.text) && (!isShort || a.reading === b.reading);
 }
 
-function isForm(words: Word[], heard: Word[], line: Analysis): boolean {
-  if (words.length === 1 && (isStemAsNoun(heard[0]!, line) || endsNoun(heard[0]!, line)))
+function isFixed(text: Analysis, words: Word[]): boolean {
+  const last = words[words.length - 1];
+  if (!last) return true;
+  // Other words make a set phrase of their own, which conjugates (うまくいく). そういえば does not.
+  if (words.length > 1) return last.lemma === '言う' && setPhraseAround(text, last) !== null;
+  return (
+    hasDoubtfulLemma(text, last) ||
+    setPhraseAround(text, last) !== null ||
+    isStemAsNoun(text, last) ||
+    endsNoun(last, text)
+  );
+}
+
+function isForm(words: Word[], heard: Word[]): boolean {
+  if (words.length === 1 && conjugates(words[0]!) && mayBeHomophones(words[0]!, heard[0]!))
     return false;
   // 安い is not the ending of 覚えやすい.
   if (words[0]!.pos === 'adjective' && heard[0]!.pos === 'auxiliary') return false;
@@ -118,6 +139,7 @@ function lastOfEnding(line: Analysis, index: number): number {
 
 export const conjugation: Inflection = {
   core,
+  isFixed,
   keys,
   isForm,
   lastOfEnding,

@@ -10,6 +10,8 @@ export interface RespelledText {
 
 /** Another way of writing a text, in which two spellings of one phrase come out alike. */
 export interface Respelling {
+  /** Respelled phrases shorter than this sound like too many others to be looked for. */
+  shortest: number;
   of(text: Analysis): RespelledText;
   isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean;
 }
@@ -18,10 +20,14 @@ export interface Respelling {
 export interface Inflection {
   /** The phrase's words, without the endings that any other may replace. */
   core(words: Word[]): Word[];
+  /** Whether these words of a phrase or a line have no other forms, as they are used there. */
+  isFixed(text: Analysis, words: Word[]): boolean;
   /** Any two forms of one word have a key in common. */
   keys(word: Word): string[];
   /** Whether the words heard are the core in some form. Both lists are of one length. */
   isForm(core: Word[], heard: Word[], line: Analysis): boolean;
+  /** Whether a form that fits the core is still at odds with how this phrase was used. */
+  isOtherUse?(phrase: Analysis, heard: Word[], line: Analysis): boolean;
   /** The last word of the ending that follows the word at `index`; `index` itself if none does. */
   lastOfEnding(line: Analysis, index: number): number;
 }
@@ -30,7 +36,7 @@ export interface LanguageRules {
   /** Whether `part` of a longer word still stands for itself, as 会議 does in 会議室. */
   standsInside?(word: Word, part: Range): boolean;
   /** Whether the range ends inside a word that the tokenizer did not know, and so took apart. */
-  cutsUnlistedWord?(line: Analysis, range: Range): boolean;
+  cutsUnlistedWord?(line: Analysis, range: Range, phrase: Analysis): boolean;
   /** Whether the same letters are plainly something else here. */
   isOtherWord(phrase: Analysis, line: Analysis, range: Range): boolean;
   /** Up to this many letters on one side of a comma belong to another clause. */

@@ -68,6 +68,12 @@ const ROWS: Record<Lang, [phrase: string, line: string, gold: string | null][]> 
     ['work out', 'he worked:work:v|. Out', null],
     ['meet::v', 'the meeting room', null],
     ['called:call:v', 'a call', null],
+    ['set::v', 'the set|-|up', null],
+    ['well', 'a well|-|known fact', 'well'],
+    ['doing:do:v', 'what do::x you think', null],
+    ['leave::v', 'two rooms left:leave:v', null],
+    ['leave::v', 'she left:leave:v', 'left'],
+    ['have::v to', 'we had:have:v to go', 'had to'],
   ],
   ja: [
     ['カード', 'ｶｰﾄﾞ|で::p', 'ｶｰﾄﾞ'],
@@ -88,6 +94,14 @@ const ROWS: Record<Lang, [phrase: string, line: string, gold: string | null][]> 
     ['市内:::しない', 'し:する:v|ない::x', null],
     ['やっ:やる:v|て::p|みる::x', 'やっ:やる:v|た::x', null],
     ['売る::v', '初|売り:売る:v|に::p', null],
+    ['揚げる::v', 'から|揚げ:揚げる:v|！', null],
+    ['慣れる::v:なれる', 'なれ:慣れる:v:なれ|た::x', null],
+    ['合っ:合う:v:あっ|て::p:て', 'あっ:ある:v:あっ|て::p:て', null],
+    ['掛ける::v:かける', 'かけ:かける:v:かけ|た::x', 'かけた'],
+    ['言う::v:いう', 'そう|いえ:言う:v:いえ|ば::p', null],
+    ['言う::v:いう', 'そう|言っ:言う:v:いっ|た::x', '言った'],
+    ['行く::v', '見|ない::x|と::p|いけ:行く:v|ない::x', null],
+    ['殻|機動', '攻|殻|機動|隊', null],
   ],
   zh: [
     ['河', '是::v|河|井|真|也', null],
@@ -102,6 +116,13 @@ const ROWS: Record<Lang, [phrase: string, line: string, gold: string | null][]> 
     ['会', '开会', null],
     ['还:::huán', '还:::hái|没', null],
     ['电影|我', '电影|，|我', null],
+    ['专辑|是::v|当时', '这|张|专辑|，|是::v|当时', null],
+    ['歌曲|是::v', '歌曲|《|是::v|日|救星|》', null],
+    ['看过::v|活着', '看过::v|《|活着|》', '看过《活着'],
+    ['有::v|哪些', '还有|哪些', '有哪些'],
+    ['是::v|很', '还是|很|好', null],
+    ['人|是::v|谁', '制作::v|人|是::v|谁', null],
+    ['最佳::a|男', '最佳::a|男|主角', null],
   ],
 };
 
@@ -109,6 +130,34 @@ describe.each(Object.keys(ROWS) as Lang[])('%s', (lang) => {
   test.each(ROWS[lang])('%s in %s gives %s', (phrase, heard, gold) => {
     const line = tokenised(lang, heard);
     expect(textsOf(line, goldIn(line, tokenised(lang, phrase)))).toEqual(gold ? [gold] : []);
+  });
+});
+
+describe('a card is held to the way it was used in its source line', () => {
+  test.each<[Lang, phrase: string, source: string, line: string, gold: string | null]>([
+    ['en', 'group', 'her main group', 'they grouped:group:v us', null],
+    ['en', 'group', 'her main group', 'two groups:group', 'groups'],
+    ['en', 'group::v', 'we group them', 'they grouped:group:v us', 'grouped'],
+    ['en', 'break::v', 'a coffee break', 'it was broken:break:v', null],
+    ['en', 'used:use:v', 'get used to it', 'we use::v it', null],
+    ['en', 'used:use:v', 'we used it', 'we use::v it', 'use'],
+    ['en', 'MAP', 'over MAP or mail', 'the map', null],
+    ['en', 'ASAP', 'send it ASAP', 'do it asap', 'asap'],
+    ['ja', 'いえ:言う:v|ば::p', 'そういえば去年', '言っ:言う:v|た::x', null],
+    ['ja', '売り:売る:v', '初売りに挑戦', '売っ:売る:v|た::x', null],
+    ['ja', '売り:売る:v', '本を売りに行く', '売っ:売る:v|た::x', '売った'],
+    [
+      'ja',
+      'いけ:行く:v|ない::x',
+      '寝ないといけない',
+      '見|ない::x|と::p|いけ:行く:v|ない::x',
+      'いけない',
+    ],
+    ['ja', 'いる::v', '家にいる', '見:見る:v|て::p|いる::x', null],
+  ])('%s: %s from %s in %s gives %s', (lang, phrase, sourceSnippet, heard, gold) => {
+    const line = tokenised(lang, heard);
+    const card = { ...tokenised(lang, phrase), sourceSnippet };
+    expect(textsOf(line, goldIn(line, card))).toEqual(gold ? [gold] : []);
   });
 });
 
