@@ -8,7 +8,7 @@ export interface ShownImage {
 /** Scene images, by file name. Reading one that is not there gives null. */
 export interface Images {
   write(files: { name: string; bytes: Uint8Array }[]): Promise<void>;
-  read(name: string): Promise<Uint8Array | null>;
+  read(names: string[]): Promise<(Uint8Array | null)[]>;
   show(name: string): Promise<ShownImage | null>;
   remove(names: string[]): Promise<void>;
   names(): Promise<string[]>;

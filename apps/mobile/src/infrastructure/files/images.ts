@@ -16,7 +16,7 @@ export const images: Images = {
   async write(files) {
     for (const { name, bytes } of files) appendBytes(new File(folder, name), bytes);
   },
-  read: async (name) => existing(name)?.bytes() ?? null,
+  read: (names) => Promise.all(names.map((name) => existing(name)?.bytes() ?? null)),
   async show(name) {
     const file = existing(name);
     return file && { uri: file.uri, release: () => undefined };

@@ -1,11 +1,12 @@
-import { clear, createStore, delMany, get, keys, setMany } from 'idb-keyval';
+import { clear, createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
 
 import type { Images } from '@/domain/ports/images';
 
 const shelf = createStore('scenes', 'images');
 
-async function read(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
-  return (await get<Uint8Array<ArrayBuffer>>(name, shelf)) ?? null;
+async function read(names: string[]): Promise<(Uint8Array<ArrayBuffer> | null)[]> {
+  const found = await getMany<Uint8Array<ArrayBuffer> | undefined>(names, shelf);
+  return found.map((bytes) => bytes ?? null);
 }
 
 export const images: Images = {
@@ -16,7 +17,7 @@ export const images: Images = {
     ),
   read,
   async show(name) {
-    const bytes = await read(name);
+    const [bytes] = await read([name]);
     if (!bytes) return null;
     const uri = URL.createObjectURL(new Blob([bytes]));
     return { uri, release: () => URL.revokeObjectURL(uri) };

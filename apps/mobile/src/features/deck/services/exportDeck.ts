@@ -34,11 +34,12 @@ export async function exportDeck(services: Services, onProgress: OnProgress): Pr
   await writer.begin(index.length);
   await inBatches(index, onProgress, async (batch) => {
     const ids = batch.map(({ id }) => id);
-    const [records, ...pictures] = await Promise.all([
+    const pictured = batch.flatMap(({ id, imageUri }) => (imageUri ? { id, imageUri } : []));
+    const [records, pictures] = await Promise.all([
       store.read((tables) => readCardRecords(tables, ids)),
-      ...batch.map(({ imageUri }) => (imageUri ? images.read(imageUri) : null)),
+      images.read(pictured.map(({ imageUri }) => imageUri)),
     ]);
-    const pictureOf = new Map(ids.map((id, at) => [id, pictures[at]]));
+    const pictureOf = new Map(pictured.map(({ id }, at) => [id, pictures[at]]));
     await writer.add(
       records.map((record) => ({ record, image: pictureOf.get(record.card.id) ?? null })),
     );

@@ -7,6 +7,7 @@ import type { Tables } from '@/domain/ports/store';
 import type { IncomingFile } from '@/domain/ports/userFiles';
 import { type Imported, importCardRecords } from '@/features/sync/services/deckRecords';
 
+import { awaitedLater } from './awaitedLater';
 import type { OnProgress } from './exportDeck';
 
 export type ImportCounts = Pick<Imported, 'added' | 'changed'>;
@@ -39,13 +40,15 @@ export async function importDeck(
   const written: string[] = [];
   const counts = { added: 0, changed: 0 };
   let cardsRead = 0;
+  let imagesWritten = Promise.resolve();
 
   async function importBatch(tables: Tables, batch: PicturedRecord[]): Promise<void> {
     const records = batch.map(({ record }) => record);
     const imported = await importCardRecords(tables, records);
     const added = await imagesToAdd(tables, batch, imported, newId);
     written.push(...added.map(({ name }) => name));
-    await images.write(added);
+    await imagesWritten;
+    imagesWritten = awaitedLater(images.write(added));
     await tables.cards.nameImages(added.map(({ id, name }) => ({ id, name })));
     counts.added += imported.added;
     counts.changed += imported.changed;
@@ -55,9 +58,16 @@ export async function importDeck(
 
   try {
     await store.write(async (tables) => {
-      for (let batch; (batch = await reader.nextBatch());) await importBatch(tables, batch);
+      // While one batch's rows go in, the next batch is read and the last one's images are written.
+      let next = reader.nextBatch();
+      for (let batch; (batch = await next);) {
+        next = awaitedLater(reader.nextBatch());
+        await importBatch(tables, batch);
+      }
+      await imagesWritten;
     });
   } catch (error) {
+    await imagesWritten.catch(() => undefined);
     await images.remove(written);
     // Records that are sound one by one can still clash, as where two cards claim one review.
     throw /constraint failed/.test(String(error)) ? new DeckFileError('damaged') : error;

@@ -22,7 +22,7 @@ async function deckOf({ store, images }: Device) {
   const index = await store.read(({ cards }) => cards.imageIndex());
   return {
     records: await store.read(readCardRecords),
-    pictures: await Promise.all(index.map(({ imageUri }) => imageUri && images.read(imageUri))),
+    pictures: await images.read(index.map(({ imageUri }) => imageUri ?? '')),
     fileCount: (await images.names()).length,
   };
 }
@@ -116,6 +116,20 @@ test('a full disk part of the way through changes nothing', async () => {
     .mockImplementationOnce(write)
     .mockRejectedValue(new Error('Full'));
   await expect(bringIn(device, bytes)).rejects.toThrow('Full');
+  expect(await deckOf(device)).toEqual(EMPTY);
+});
+
+test('an image that is still being written when a fault is found is removed too', async () => {
+  const { bytes } = await exportedDevice(2);
+  const smudged = Buffer.from(bytes);
+  smudged[smudged.lastIndexOf('WEBP') + 10] ^= 1;
+  const device = await testServices();
+  const { write } = device.images;
+  let writing;
+  device.images.write = (files) =>
+    (writing = new Promise((resolve) => setTimeout(resolve)).then(() => write(files)));
+  await expect(bringIn(device, smudged)).rejects.toMatchObject({ fault: 'damaged' });
+  await writing;
   expect(await deckOf(device)).toEqual(EMPTY);
 });
 
