@@ -80,6 +80,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('tick'),
     billedSeconds: z.number(),
     secondsLeft: z.number(),
+    /** The length of the audio that has arrived, which shows a link too slow for speech. */
+    receivedMs: z.number(),
     /** Lets the app say what the reader will get as soon as that changes. */
     translator: engineStateSchema,
   }),

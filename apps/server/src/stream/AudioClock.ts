@@ -17,9 +17,13 @@ export class AudioClock {
     this.lastAudioAtMs = readyAtMs;
   }
 
+  get receivedMs(): number {
+    return (this.samples * 1000) / SAMPLE_RATE_HZ;
+  }
+
   /** From `ready` to the last audio, and never less than the audio's length. */
   get billableMs(): number {
-    return Math.max(this.lastAudioAtMs - this.readyAtMs, (this.samples * 1000) / SAMPLE_RATE_HZ);
+    return Math.max(this.lastAudioAtMs - this.readyAtMs, this.receivedMs);
   }
 
   /** A frame that is refused is not counted. */

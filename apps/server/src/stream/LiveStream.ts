@@ -109,7 +109,8 @@ export class LiveStream {
 
   private tick(): void {
     const translator = this.context.engines.translator.state();
-    this.client.send({ type: 'tick', ...this.meter.reading, translator });
+    const receivedMs = Math.floor(this.audioClock.receivedMs);
+    this.client.send({ type: 'tick', ...this.meter.reading, receivedMs, translator });
     this.tickTimer.refresh();
   }
 }

@@ -1,7 +1,11 @@
 import type { CloseReason, ServerMessage, StartMessage } from '@lts/protocol';
 
+import { durationMsOf } from '../audio/pcm';
 import type { StreamSocket, StreamSocketEvents } from '../ports/streamSocket';
 import { Watchdog } from './Watchdog';
+
+/** On a link too slow for speech, audio would pile up and lines would come ever later. */
+const MAX_AUDIO_IN_TRANSIT_MS = 10_000;
 
 export type Outcome = CloseReason | 'dropped';
 
@@ -11,6 +15,7 @@ export class Connection {
   /** The server sent more than `ready`, so this connection really worked. */
   hasWorked = false;
   private isStopping = false;
+  private sentMs = 0;
   private settle!: (outcome: Outcome) => void;
   readonly outcome = new Promise<Outcome>((resolve) => (this.settle = resolve));
   private readonly socket: StreamSocket;
@@ -32,6 +37,7 @@ export class Connection {
         this.hasWorked = this.isReady;
         this.isReady = true;
         onMessage(message);
+        if (message.type === 'tick') this.checkPace(message.receivedMs);
       },
     });
     this.silence = new Watchdog(stallMs, () => this.end('dropped'));
@@ -42,6 +48,7 @@ export class Connection {
   }
 
   sendAudio(samples: Int16Array): void {
+    this.sentMs += durationMsOf(samples);
     this.socket.sendAudio(samples);
   }
 
@@ -50,6 +57,11 @@ export class Connection {
     if (this.takesAudio) this.socket.send({ type: 'stop' });
     else if (!this.isReady) this.end('stopped');
     this.isStopping = true;
+  }
+
+  /** By the server's count, since a phone's WebSocket never tells how much it still holds. */
+  private checkPace(receivedMs: number): void {
+    if (this.takesAudio && this.sentMs - receivedMs > MAX_AUDIO_IN_TRANSIT_MS) this.end('dropped');
   }
 
   private end(outcome: Outcome): void {
