@@ -4,10 +4,10 @@ import { test } from 'node:test';
 
 import sharp from 'sharp';
 
-import { IDEAS } from '../../src/engines/scene/catalogue/ideas';
 import { MOODS } from '../../src/engines/scene/catalogue/moods';
 import {
   FINE_WEATHER,
+  type Place,
   type PlaceName,
   PLACES,
   WEATHERS,
@@ -17,6 +17,7 @@ import { OTHER_NAMES } from '../../src/engines/scene/catalogue/things';
 import { Dice } from '../../src/engines/scene/Dice';
 import { drawScene } from '../../src/engines/scene/drawing/drawScene';
 import { Handwriting } from '../../src/engines/scene/drawing/Handwriting';
+import { OWN_ICONS } from '../../src/engines/scene/drawing/ownIcons';
 import { planScene } from '../../src/engines/scene/planScene';
 import type { Reading } from '../../src/engines/scene/readScene';
 
@@ -30,11 +31,11 @@ const reading: Reading = {
   isDenied: false,
   otherProps: [],
 };
-const draw = (phrase: string, more: Partial<Reading> = {}) =>
-  drawScene(planScene({ ...reading, ...more }, new Dice('')), { phrase, lang: 'ja' }, handwriting);
+const plan = (more: Partial<Reading> = {}) => planScene({ ...reading, ...more }, new Dice(''));
+const propFor = (word: string) => listProps().find(({ cues }) => cues.split(', ').includes(word))!;
 
 test('every emoji in the catalogue has a picture', () => {
-  const catalogue = JSON.stringify([IDEAS, OTHER_NAMES, MOODS, PLACES, WEATHERS]);
+  const catalogue = JSON.stringify([listProps(), OTHER_NAMES, MOODS, PLACES, WEATHERS]);
   const emoji = catalogue.match(
     /\p{Extended_Pictographic}(?:\p{Extended_Pictographic}|\u200d|\ufe0f)*/gu,
   )!;
@@ -45,9 +46,20 @@ test('every emoji in the catalogue has a picture', () => {
   );
 });
 
+test('every icon that is no emoji is one of our own', () => {
+  const icons = [
+    ...listProps().map(({ icons }) => icons),
+    ...Object.values(PLACES).map(({ things }) => things),
+  ];
+  assert.deepEqual(
+    icons.flat().filter((icon) => !iconNameOf(icon) && !OWN_ICONS[icon]),
+    [],
+  );
+});
+
 test('every object that has other names is a prop', () => {
   const names = new Set(
-    listProps().flatMap(({ isIdea, icons }) => (isIdea ? [] : iconNameOf(icons[0]!))),
+    listProps().flatMap(({ kind, icons }) => (kind === 'thing' ? iconNameOf(icons[0]!) : [])),
   );
   assert.deepEqual(
     Object.keys(OTHER_NAMES).filter((icon) => !names.has(iconNameOf(icon))),
@@ -55,16 +67,18 @@ test('every object that has other names is a prop', () => {
   );
 });
 
-test('every place draws as a small WebP file', async () => {
-  for (const [index, place] of (Object.keys(PLACES) as PlaceName[]).entries()) {
-    const image = await draw('お疲れ様でした', {
-      place,
-      mood: MOODS[index]!,
-      subject: symbol('💡'),
-    });
+test('every scenery draws as a small WebP file', async () => {
+  const places = Object.entries(PLACES) as [PlaceName, Place][];
+  const placeOf = new Map(
+    places.flatMap(([name, { sceneries }]) => sceneries.map((each) => [each, name])),
+  );
+  for (const [index, [scenery, place]] of [...placeOf].entries()) {
+    const mood = MOODS[index % MOODS.length]!;
+    const scene = { ...plan({ place, mood, subject: symbol('💡') }), scenery };
+    const image = await drawScene(scene, { phrase: 'お疲れ様でした', lang: 'ja' }, handwriting);
     const { format, width, height } = await sharp(image).metadata();
     assert.deepEqual([format, width, height], ['webp', 768, 512]);
-    assert.ok(image.length < 45_000, `${place}: ${image.length} bytes`);
+    assert.ok(image.length < 45_000, `${scenery}: ${image.length} bytes`);
   }
 });
 
@@ -80,13 +94,30 @@ test('markup in a phrase is lettered like any other text', () => {
 });
 
 test('a phrase in a script that no font has still gets its scene', async () => {
-  assert.equal((await sharp(await draw('مرحبا 🙂')).metadata()).format, 'webp');
+  const image = await drawScene(plan(), { phrase: 'مرحبا 🙂', lang: 'ja' }, handwriting);
+  assert.equal((await sharp(image).metadata()).format, 'webp');
 });
 
 test('a denied subject is crossed out, and a handy one stands on the table', () => {
-  const subject = listProps().find(({ icons }) => icons[0] === '🍺')!;
-  const plan = (isDenied: boolean) =>
-    planScene({ ...reading, place: 'cafe', subject, isDenied }, new Dice(''));
-  assert.deepEqual([plan(false).picture, plan(false).things[0]!.icon], [[], '🍺']);
-  assert.deepEqual(plan(true).picture, ['🍺', '❌']);
+  const subject = propFor('beer');
+  const { picture, things } = plan({ subject });
+  assert.deepEqual([picture, things[0]!.icon], [[], '🍺']);
+  assert.deepEqual(plan({ subject, isDenied: true }).picture, ['🍺', '❌']);
+});
+
+test('a word with nothing to draw shows what its line is about', () => {
+  const subject = propFor('however');
+  const { picture, mark } = plan({ subject, otherProps: [propFor('commute')] });
+  assert.deepEqual([picture, mark], [['🚃'], '✋']);
+  assert.deepEqual(plan({ subject, place: 'clinic' }).picture, ['🩺']);
+});
+
+test('"many" shows many of what the line names', () => {
+  const { picture } = plan({ subject: propFor('many'), otherProps: [propFor('paperwork')] });
+  assert.deepEqual(picture, ['📄', '📄', '📄']);
+});
+
+test('a line that names no place gets no props that it does not name', () => {
+  for (const seed of 'abcdefghijkl')
+    assert.deepEqual(planScene(reading, new Dice(seed)).things, []);
 });

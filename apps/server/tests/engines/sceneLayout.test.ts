@@ -8,23 +8,28 @@ import {
   LISTENING_POSES,
   MOODS,
   type Pose,
+  SEATED_POSES,
   STANDING_LISTENING_POSES,
 } from '../../src/engines/scene/catalogue/moods';
 import { figureOf } from '../../src/engines/scene/drawing/figures';
 import {
   bottomOf,
   type Box,
+  clusterIn,
   HEIGHT,
+  inset,
   overlap,
   rightOf,
   WIDTH,
 } from '../../src/engines/scene/geometry';
 import { layOut, LETTERING_ROOM } from '../../src/engines/scene/layout';
-import { HAIRS } from '../../src/engines/scene/planScene';
+import { HAIRS } from '../../src/engines/scene/castPeople';
 import { wrapPhrase } from '../../src/engines/scene/wrapPhrase';
 
 const measure = (text: string) =>
   [...text].reduce((sum, letter) => sum + (letter < '\u0100' ? 0.45 : 1), 0);
+const assertApart = (boxes: Box[]) =>
+  boxes.forEach((box, at) => assert.ok(!boxes.slice(0, at).some((other) => overlap(box, other))));
 const phrases = fc
   .array(fc.constantFrom(...'会議のっ。「」我还没 aW,-1\n'), {
     minLength: 1,
@@ -59,7 +64,17 @@ test('no part of a scene overlaps another or leaves the picture', async () => {
     Promise.all(
       [...new Set(poses)].flatMap((pose, index) =>
         (['BunCurly', HAIRS[index % HAIRS.length]!] as const).map(
-          async (hair) => (await figureOf({ pose, hair, face: 'Smile', accessory: 'None' })).extent,
+          async (hair) =>
+            (
+              await figureOf({
+                pose,
+                hair,
+                face: 'Smile',
+                accessory: 'None',
+                hairInk: '#000',
+                clothesInk: '#000',
+              })
+            ).extent,
         ),
       ),
     );
@@ -82,6 +97,7 @@ test('no part of a scene overlaps another or leaves the picture', async () => {
       MOODS.flatMap((mood) => mood.standingPoses ?? []),
       STANDING_LISTENING_POSES,
     ),
+    await cast(true, SEATED_POSES, SEATED_POSES),
   );
   const rest = fc.record({
     lettering: fc.record({
@@ -101,10 +117,6 @@ test('no part of a scene overlaps another or leaves the picture', async () => {
         ...rest,
       });
       const between = [bubble, ...corners, ...(picture ? [picture] : []), ...things];
-      const assertApart = (boxes: Box[]) =>
-        boxes.forEach((box, at) =>
-          assert.ok(!boxes.slice(0, at).some((other) => overlap(box, other))),
-        );
       assertApart([...between, ...people, ...(rest.isOnGround ? [] : [furniture])]);
       // The mark is beside the speaker's head, within the width of their shoulders or hands.
       assertApart([...between, mark, people[1]]);
@@ -119,5 +131,21 @@ test('no part of a scene overlaps another or leaves the picture', async () => {
       assert.ok(tailTip[1] > bottomOf(bubble) && tailTip[1] < people[0].y);
     }),
     { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('the icons of one picture stay apart and inside it', () => {
+  const side = fc.integer({ min: 20, max: 150 }).map((half) => 2 * half);
+  fc.assert(
+    fc.property(side, side, fc.integer({ min: 1, max: 3 }), (width, height, count) => {
+      // A hair is taken off each, since neighbours touch.
+      const squares = clusterIn({ x: 0, y: 0, width, height }, count).map((box) =>
+        inset(box, 0.01),
+      );
+      assertApart(squares);
+      for (const box of squares)
+        assert.ok(box.x >= 0 && box.y >= 0 && rightOf(box) <= width && bottomOf(box) <= height);
+    }),
+    { seed: 1 },
   );
 });

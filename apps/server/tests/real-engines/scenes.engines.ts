@@ -52,6 +52,22 @@ test('an idiom is not drawn literally', async () => {
   }
 });
 
+test('a word with two senses gets the picture of the one meant', async () => {
+  const iconsOf = async (lang: Lang, phrase: string, snippet: string) =>
+    (await read(lang, phrase, snippet)).subject!.icons.join();
+  assert.match(await iconsOf('ja', '降って', '雨が降ってきた。'), /🌧/u);
+  assert.match(await iconsOf('en', 'kind of', 'It is kind of expensive.'), /🤏/u);
+  assert.match(await iconsOf('en', 'kind of', 'What kind of music do you like?'), /🍌/u);
+});
+
+test('a whole sentence is drawn by its words, and a negation counts only where it denies', async () => {
+  const sentence = '昨日の夜は駅の近くのお店で友達とラーメンを食べてから帰りました';
+  const { subject, otherProps } = await read('ja', sentence, sentence.repeat(60));
+  assert.match(JSON.stringify([subject, otherProps]), /🍜/u);
+  assert.ok((await read('en', 'strong', "It's not very strong.")).isDenied);
+  assert.ok(!(await read('ja', '寝ない', 'もう寝ないといけない。')).isDenied);
+});
+
 test('faces and weather follow too', async () => {
   assert.match((await read('zh', '对不起', '对不起，是我不好。')).mood.cues, /^sorry/);
   assert.match((await read('ja', '傘', '雨が降ってきたから傘を貸して。')).weather.cues, /^rain/);

@@ -41,3 +41,24 @@ export function squaresIn(box: Box, sides: number[]): Box[] {
     return square;
   });
 }
+
+/** The least box that holds both. */
+export function around(a: Box, b: Box): Box {
+  const [x, y] = [Math.min(a.x, b.x), Math.min(a.y, b.y)];
+  const [right, bottom] = [Math.max(rightOf(a), rightOf(b)), Math.max(bottomOf(a), bottomOf(b))];
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** Up to three equal squares, as large as a box allows: in a row, or the middle one on top. */
+export function clusterIn(box: Box, count: number): Box[] {
+  const [x, y] = middleOf(box);
+  const inRow = Math.min(box.width / count, box.height);
+  const stacked = count === 3 ? Math.min(box.width, box.height) / 2 : 0;
+  const side = Math.max(inRow, stacked);
+  return Array.from({ length: count }, (_, at) => ({
+    x: stacked > inRow ? x + (at / 2 - 1) * side : x + (at - count / 2) * side,
+    y: stacked > inRow ? y - (at % 2) * side : y - side / 2,
+    width: side,
+    height: side,
+  }));
+}

@@ -20,8 +20,8 @@ const BUBBLE_MIDDLE_Y = 84;
 const LEAST_BUBBLE = { width: 190, height: 92 };
 const CORNER: Box = { x: 22, y: 20, width: 120, height: 124 };
 const PEOPLE_TOP = 180;
-const LEAST_CENTRE_WIDTH = 220;
-const MOST_CENTRE_WIDTH = 290;
+const LEAST_CENTRE_WIDTH = 250;
+const MOST_CENTRE_WIDTH = 320;
 const MARK_SIDE = 48;
 /** Where things stand. */
 const SURFACE_Y = 440;
@@ -31,7 +31,7 @@ const GROUND_Y = 494;
 export type FigureExtent = Box;
 const HEAD_X = 480;
 const HEAD_FRONT_X = 800;
-const CLOSE_SCALE = 0.27;
+const CLOSE_SCALE = 0.26;
 
 export interface LayoutInput {
   lettering: { width: number; height: number };
@@ -92,7 +92,7 @@ function arrange(input: LayoutInput): Layout {
   const bubble = placeBubble(input);
   const mark = {
     x: xOnSpeaker(HEAD_FRONT_X) - GAP,
-    y: Math.max(speaker.y - GAP, PEOPLE_TOP),
+    y: Math.min(Math.max(speaker.y - GAP, PEOPLE_TOP), PEOPLE_TOP + MARK_SIDE),
     width: MARK_SIDE,
     height: MARK_SIDE,
   };
@@ -102,7 +102,15 @@ function arrange(input: LayoutInput): Layout {
   const centre = inset(room, Math.max(0, room.width - MOST_CENTRE_WIDTH) / 2, 0);
   const surfaceY = input.isOnGround ? GROUND_Y : SURFACE_Y;
   const pictureX = Math.max(centre.x, rightOf(mark) + 2);
-  const picture = { x: pictureX, y: 172, width: rightOf(centre) - pictureX, height: 172 };
+  // With nothing under it, the picture drops below the mark and takes the whole width.
+  const picture =
+    input.thingSides.length > 0
+      ? { x: pictureX, y: 166, width: rightOf(centre) - pictureX, height: 178 }
+      : {
+          ...centre,
+          y: bottomOf(mark) + 2,
+          height: Math.min(220, SURFACE_Y + 30 - bottomOf(mark)),
+        };
   const thingsTop = input.hasPicture ? bottomOf(picture) + 2 * GAP : surfaceY - 180;
   const thingsRoom = inset({ ...centre, y: thingsTop, height: surfaceY - thingsTop }, GAP, 0);
 

@@ -1,34 +1,31 @@
-import type { AccessoryType, HairType } from 'react-peeps';
-
-import { LISTENING_POSES, STANDING_LISTENING_POSES } from './catalogue/moods';
+import { castPeople } from './castPeople';
 import { type Place, type PlaceName, PLACES, type Weather } from './catalogue/places';
+import type { Prop } from './catalogue/props';
 import type { Dice } from './Dice';
 import type { Person } from './drawing/figures';
 import type { Fixture } from './drawing/fixtures';
+import type { Display, Furniture } from './drawing/furniture';
+import { isBackdrop, type Scenery } from './drawing/scenery';
 import type { Reading } from './readScene';
 
-export const HAIRS: HairType[] = [
-  ...(['Bun', 'BunCurly', 'Bangs', 'BangsFilled', 'Long', 'Medium', 'MediumBangs'] as const),
-  ...(['MediumBangsFilled', 'MediumLong', 'MediumShort', 'MediumStraight', 'MediumShade'] as const),
-  ...(['Short', 'ShortCurly', 'ShortMessy', 'ShortScratch', 'ShortVolumed', 'ShortWavy'] as const),
-  ...(['Afro', 'Pomp', 'Twists', 'Beanie', 'GrayShort', 'GrayMedium'] as const),
-];
-const LISTENER_ACCESSORIES: AccessoryType[] = ['None', 'None', 'None', 'GlassRound'];
-const EVERYDAY_PLACES = (Object.keys(PLACES) as PlaceName[]).filter(
-  (name) => 'isEveryday' in PLACES[name],
-);
-const SIDES = { subject: 180, named: 100, dressing: 84 };
+const SIDES = { subject: 180, named: 104, dressing: 84 };
+const MAX_PICTURE_ICONS = 3;
+const FOR_ANY_TALK: PlaceName[] = ['anywhere', 'anywhere', 'anywhere', 'livingRoom', 'cafe'];
 
 export interface ScenePlan {
-  place: PlaceName;
+  scenery: Scenery;
+  /** The wall's colour, indoors. */
+  wall?: string;
   weather: Weather;
   fixtures: Fixture[];
+  furniture: Furniture;
+  display: Display;
   isWide: boolean;
   isSpeakerOnRight: boolean;
   speaker: Person;
   listener: Person;
   mark?: string;
-  /** Emoji for the board, screen or thought between the two. */
+  /** Icons for the board, screen or thought between the two. */
   picture: string[];
   /** On the furniture, each with its size in pixels. */
   things: { icon: string; side: number }[];
@@ -36,55 +33,67 @@ export interface ScenePlan {
   seed: number;
 }
 
-/** The phrase's own prop is always the largest thing drawn. */
+/** A picture of one icon repeated, as for "many", repeats what the line is about. */
+function iconsOf({ icons }: Prop, topic?: Prop): string[] {
+  const isRepeated = icons.length > 1 && new Set(icons).size === 1;
+  return isRepeated && topic?.icons.length === 1 ? icons.map(() => topic.icons[0]!) : icons;
+}
+
+/** The phrase's own prop is the largest thing drawn. Without one, the line's topic takes its place. */
 function planProps(
-  { subject, otherProps, isDenied }: Reading,
+  { subject, otherProps, isDenied, mood }: Reading,
   place: Place,
   dice: Dice,
-): Pick<ScenePlan, 'picture' | 'things'> {
-  const lead = subject ?? otherProps[0];
-  const named = otherProps
-    .filter((prop) => prop.isHandy && prop.icons[0] !== lead?.icons[0])
-    .flatMap(({ icons }) => icons)
-    .slice(0, 2);
-  const others = (named.length > 0 ? named : dice.shuffle(place.things).slice(0, 2)).filter(
-    (icon) => !lead?.icons.includes(icon),
-  );
-  if (lead?.isHandy && !lead.isIdea && !isDenied) {
-    const beside = named.slice(0, 1).map((icon) => ({ icon, side: SIDES.dressing }));
-    return { picture: [], things: [{ icon: lead.icons[0]!, side: SIDES.subject }, ...beside] };
+): Pick<ScenePlan, 'picture' | 'things'> & { aside?: string } {
+  const lead = subject && subject.kind !== 'sign' ? subject : otherProps[0];
+  const leadIcons = lead
+    ? iconsOf(lead, otherProps[0])
+    : [place.emblem ?? mood.picture ?? subject?.icons[0] ?? mood.mark ?? '💬'];
+  const isNew = (icon: string): boolean => !leadIcons.includes(icon);
+  const others = otherProps.filter(({ icons }) => icons.every(isNew));
+  const named = [...new Set(others.flatMap(({ icons, isHandy }) => (isHandy ? icons : [])))];
+  const aside = others.find(({ isHandy }) => !isHandy)?.icons[0];
+  const sized = (icons: string[], side: number): ScenePlan['things'] =>
+    icons.slice(0, 2).map((icon) => ({ icon, side }));
+
+  if (lead?.kind === 'thing' && lead.isHandy && !isDenied) {
+    const beside = sized(named.slice(0, 1), SIDES.dressing);
+    return { picture: [], things: [...sized(leadIcons, SIDES.subject), ...beside], aside };
   }
-  const side = named.length > 0 ? SIDES.named : SIDES.dressing;
-  const usual = place.display ? [place.display.usual] : [];
-  const picture = [...(lead?.icons ?? usual), ...(isDenied ? ['❌'] : [])];
-  return { picture, things: others.map((icon) => ({ icon, side })) };
+  return {
+    picture: isDenied ? [...leadIcons.slice(0, MAX_PICTURE_ICONS - 1), '❌'] : leadIcons,
+    aside,
+    things:
+      named.length > 0
+        ? sized(named, SIDES.named)
+        : sized(dice.shuffle(place.things).filter(isNew), SIDES.dressing),
+  };
 }
 
 /** Casts and dresses a scene. The dice settle only what the reading leaves open. */
 export function planScene(reading: Reading, dice: Dice): ScenePlan {
   const { mood, weather } = reading;
-  const placeName = reading.place ?? dice.pick(EVERYDAY_PLACES);
-  const place: Place = PLACES[placeName];
-  const standingPoses = place.wall ? undefined : mood.standingPoses;
-  const pose = dice.pick(standingPoses ?? mood.poses);
-  const listeningPoses = standingPoses ? STANDING_LISTENING_POSES : LISTENING_POSES;
-  const [speakerHair, listenerHair] = dice.shuffle(HAIRS);
-  const props = planProps(reading, place, dice);
+  const setting: Place = PLACES[reading.place ?? dice.pick(FOR_ANY_TALK)];
+  // A setting chosen by chance brings no things of its own, which would say what the line does not.
+  const place = reading.place ? setting : { ...setting, things: [], emblem: undefined };
+  const { picture, things, aside } = planProps(reading, place, dice);
+  const sign = reading.subject?.kind === 'sign' ? reading.subject.icons[0] : undefined;
+  const scenery = dice.pick(place.sceneries);
+  const isFurnished = things.length > 0;
+  // What else the line is about hangs in a corner, where it takes no room from the phrase.
+  const asides: Fixture[] = aside ? [place.walls ? { frame: aside } : { badge: aside }] : [];
   return {
-    ...props,
-    place: placeName,
+    ...castPeople(mood, place, dice),
+    picture,
+    things,
+    scenery,
+    wall: place.walls && dice.pick(place.walls),
     weather,
-    fixtures: dice.shuffle(place.fixtures),
-    isWide: Boolean(standingPoses),
-    isSpeakerOnRight: dice.roll(3) === 0,
-    speaker: { pose, face: dice.pick(mood.faces), hair: speakerHair!, accessory: 'None' },
-    listener: {
-      pose: dice.pick(listeningPoses.filter((other) => other !== pose)),
-      face: mood.listenerFace,
-      hair: listenerHair!,
-      accessory: dice.pick(LISTENER_ACCESSORIES),
-    },
-    mark: mood.mark && !props.picture.includes(mood.mark) ? mood.mark : undefined,
+    fixtures: [...asides, ...dice.shuffle(place.fixtures)],
+    furniture: isFurnished ? place.furniture : 'ground',
+    display: place.display ?? (isBackdrop(scenery) && !isFurnished ? 'glow' : 'thought'),
+    isSpeakerOnRight: dice.roll(5) < 2,
+    mark: [mood.mark, sign].find((mark) => mark && !picture.includes(mark)),
     seed: dice.roll(2 ** 30),
   };
 }

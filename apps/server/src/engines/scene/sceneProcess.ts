@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Lang } from '@lts/protocol';
+import { type Lang, LANGS } from '@lts/protocol';
 import sharp from 'sharp';
 
-import type { Clues, Grammar } from './clues';
+import type { Clues, Wording } from './clues';
 import { CueIndex } from './CueIndex';
 import { Dice } from './Dice';
 import { drawScene } from './drawing/drawScene';
@@ -13,8 +13,9 @@ import { readScene } from './readScene';
 import type { SceneFiles } from './sceneFiles';
 
 export interface SceneJob {
+  phrase: string;
   lang: Lang;
-  texts: Clues<string> & Grammar;
+  texts: Clues<string> & Wording;
   clues: Clues<Float32Array>;
 }
 
@@ -26,11 +27,12 @@ export async function load({ fontPaths, cueVectorsPath }: SceneFiles): Promise<S
   sharp.concurrency(1);
   const index = new CueIndex(await readFile(cueVectorsPath));
   const handwriting = new Handwriting(fontPaths);
+  // Opening the fonts takes longer than a picture does, and should not fall on the first card.
+  for (const lang of LANGS) handwriting.measure('a字', lang);
   return {
-    draw({ lang, texts, clues }) {
-      const { phrase, line } = texts;
+    draw({ phrase, lang, texts, clues }) {
       const reading = readScene(index, clues, texts);
-      const plan = planScene(reading, new Dice(`${phrase}\n${line}`));
+      const plan = planScene(reading, new Dice(`${phrase}\n${texts.line}`));
       return drawScene(plan, { phrase, lang }, handwriting);
     },
   };

@@ -24,7 +24,8 @@ export async function startIllustrator(
     async draw(request) {
       const texts = await readClues(request, lexicon);
       const clues = await embedClues(texts, lexicon);
-      const bytes = await engine.call('draw', { lang: request.lang, texts, clues });
+      const { phrase, lang } = request;
+      const bytes = await engine.call('draw', { phrase, lang, texts, clues });
       return { bytes, contentType: 'image/webp' };
     },
   };

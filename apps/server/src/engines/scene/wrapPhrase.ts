@@ -45,7 +45,10 @@ function fillLines(words: string[], room: number, measure: Measure): string[] {
 }
 
 /** Breaks a phrase into even lines, at the largest size that fits a bubble. */
-export function wrapPhrase(phrase: string, lang: Lang, measure: Measure): WrappedPhrase {
+export function wrapPhrase(phrase: string, lang: Lang, measureText: Measure): WrappedPhrase {
+  // Many sizes are tried, so each letter is measured only once.
+  const widths = new Map([...` ${phrase}`].map((letter) => [letter, measureText(letter)]));
+  const measure: Measure = (text) => [...text].reduce((sum, each) => sum + widths.get(each)!, 0);
   const words = wordsOf(phrase.replace(/\s+/g, ' ').trim(), lang);
   const longestWord = Math.max(0, ...words.map((word) => measure(word.trim())));
 

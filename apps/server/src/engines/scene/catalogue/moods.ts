@@ -1,6 +1,6 @@
-import type { BustPoseType, FaceType, StandingPoseType } from 'react-peeps';
+import type { BustPoseType, FaceType, SittingPoseType, StandingPoseType } from 'react-peeps';
 
-export type Pose = BustPoseType | StandingPoseType;
+export type Pose = BustPoseType | SittingPoseType | StandingPoseType;
 
 export interface Mood {
   /** What people say, or are, in this mood. */
@@ -15,6 +15,8 @@ export interface Mood {
   mark?: string;
   /** For a phrase that is all feeling, and names nothing. */
   picture?: string;
+  /** Lines that only sound like it are common, so the phrase itself must call for it. */
+  needsItsWords?: boolean;
 }
 
 const AT_EASE: Pose[] = ['Hoodie', 'StripedShirt', 'ButtonShirt', 'PoloSweater', 'ShirtCoat'];
@@ -30,9 +32,17 @@ export const STANDING_LISTENING_POSES: Pose[] = [
   ...(['BlazerPantsWB', 'CrossedArmsWB', 'ShirtBW'] as const),
 ];
 
+export const SEATED_POSES: Pose[] = [
+  'ClosedLegBW',
+  'ClosedLegWB',
+  'HandsBackBW',
+  'OneLegUpBW',
+  'OneLegUpWB',
+];
+
 export const TELLING: Mood = {
   cues: 'let me explain, for example, by the way, in other words, the fact is',
-  poses: ['DotJacket', 'PointingUp', 'Explaining'],
+  poses: ['DotJacket', 'PointingUp', 'Explaining', 'Coffee', 'Whatever'],
   standingPoses: GESTURING,
   faces: ['Smile', 'Cute', 'Calm'],
   listenerFace: 'Smile',
@@ -42,25 +52,41 @@ export const ASKING: Mood = {
   cues: 'what is it?, do you know?, how about you?, which one?, may I ask, question, who is it?',
   poses: ['Whatever', 'DotJacket', 'Explaining'],
   standingPoses: ['RoboDanceWB', 'RoboDanceBW'],
-  faces: ['Blank'],
+  faces: ['Blank', 'Smile', 'Cheeky'],
   listenerFace: 'Smile',
   mark: '❓',
+};
+
+export const DENYING: Mood = {
+  cues: '',
+  poses: ['Whatever', 'ArmsCrossed'],
+  faces: ['Tired', 'Serious'],
+  listenerFace: 'Blank',
 };
 
 export const MOODS: Mood[] = [
   TELLING,
   ASKING,
   {
-    cues: 'hello, good morning, good evening, nice to meet you, how do you do, welcome, goodbye, see you later, long time no see, best regards, please treat me well',
+    cues: 'hello, good morning, good evening, how do you do, welcome, goodbye, see you later, long time no see',
     poses: ['Explaining', 'PointingUp'],
     standingPoses: ['RoboDanceWB', 'RoboDanceBW'],
     faces: ['SmileBig', 'Cute', 'Calm'],
     listenerFace: 'Calm',
-    mark: '👋',
-    picture: '🤝',
+    mark: '✨',
+    picture: '👋',
+    needsItsWords: true,
   },
   {
-    cues: 'thank you, thanks, grateful, I appreciate it, thanks for your hard work, that helps a lot, you are welcome, kind of you, please, could you do me a favour',
+    cues: 'I look forward to working with you, nice to meet you, best regards, please treat me well, could you do me a favour',
+    poses: HEARTFELT,
+    faces: ['Calm', 'Cute'],
+    listenerFace: 'Calm',
+    picture: '🤝',
+    needsItsWords: true,
+  },
+  {
+    cues: 'thank you, thanks, grateful, I appreciate it, the pleasure is mine, thank you for your hard work, thanks for your hard work, that helps a lot, you are welcome, kind of you',
     poses: HEARTFELT,
     faces: ['Calm'],
     listenerFace: 'Cute',
@@ -76,7 +102,7 @@ export const MOODS: Mood[] = [
     picture: '🙇',
   },
   {
-    cues: "yes, I agree, that's right, exactly, okay, all right, I see, of course, indeed, no problem, that's true, understood, sure, that is so, fine, it doesn't matter, never mind",
+    cues: "yes, I agree, that's right, exactly, okay, all right, I see, of course, indeed, no problem, that's true, fair enough, understood, sure, that is so, fine, it doesn't matter, never mind",
     poses: ['PointingUp', 'Sweater', 'Explaining'],
     faces: ['Calm'],
     listenerFace: 'Smile',
@@ -85,6 +111,7 @@ export const MOODS: Mood[] = [
   },
   {
     cues: "no, I disagree, no way, that's wrong, I refuse, impossible, not allowed, I don't like it, I don't think so, hate, not good at",
+    needsItsWords: true,
     poses: ['ArmsCrossed'],
     faces: ['Serious'],
     listenerFace: 'Concerned',
@@ -92,7 +119,7 @@ export const MOODS: Mood[] = [
     picture: '🙅',
   },
   {
-    cues: "I don't know, not sure, no idea, unclear, it can't be helped, whatever, confused, never heard of it, I forgot",
+    cues: "I don't know, not know, not sure, no idea, unclear, it can't be helped, whatever, confused, never heard of it, I forgot",
     poses: ['Whatever'],
     faces: ['Tired'],
     listenerFace: 'Blank',
@@ -108,18 +135,20 @@ export const MOODS: Mood[] = [
     picture: '🤔',
   },
   {
-    cues: 'really?, surprised, unbelievable, unexpected, what a shock, oh my god, is that so?, astonishing',
+    cues: 'really?, surprised, unbelievable, unexpected, what a shock, oh my god, surprise, surprisingly, out of the blue, is that so?, astonishing',
     poses: ['Whatever', 'Explaining'],
     faces: ['Explaining'],
     listenerFace: 'Cheeky',
     mark: '❗',
+    picture: '😲',
   },
   {
     cues: 'amazing, wonderful, great, impressive, beautiful, excellent, awesome, so cool, well done, I envy you, very good, talented',
     poses: ['Explaining', 'DotJacket'],
-    faces: ['Awe'],
+    faces: ['SmileBig', 'Cute'],
     listenerFace: 'Calm',
     mark: '✨',
+    picture: '🤩',
   },
   {
     cues: "happy, glad, fun, enjoy, looking forward to it, excited, congratulations, that's nice, interesting, pleased",
@@ -132,12 +161,13 @@ export const MOODS: Mood[] = [
     cues: 'laugh, funny, haha, joke, hilarious, comedy, just kidding',
     poses: ['Sweater', 'Explaining'],
     faces: ['SmileLol'],
+    picture: '😂',
     listenerFace: 'Cute',
   },
   {
     cues: 'I love it, I like it, my favourite, cute, adore, in love, big fan',
     poses: HEARTFELT,
-    faces: ['LoveGrin'],
+    faces: ['Calm', 'SmileBig'],
     listenerFace: 'Calm',
     mark: '💕',
   },
@@ -156,9 +186,10 @@ export const MOODS: Mood[] = [
     mark: '💦',
   },
   {
-    cues: 'scared, afraid, frightening, horror, panic',
+    cues: 'scared, scary, afraid, frightening, horror, panic',
     poses: ['Sweater'],
     faces: ['ConcernedFear'],
+    picture: '😱',
     listenerFace: 'Fear',
     mark: '💦',
   },
@@ -193,6 +224,7 @@ export const MOODS: Mood[] = [
   },
   {
     cues: "hurry up, busy, no time, I'm late, urgent, won't make it in time, rush, deadline",
+    needsItsWords: true,
     poses: ['Device', 'Paper'],
     faces: ['Hectic'],
     listenerFace: 'Concerned',
@@ -200,6 +232,7 @@ export const MOODS: Mood[] = [
   },
   {
     cues: "I have an idea, how about this, I suggest, I recommend, why don't we, you should try it, I remember now",
+    needsItsWords: true,
     poses: ['PointingUp'],
     standingPoses: ['PointingFingerWB', 'PointingFingerBW'],
     faces: ['Cheeky'],
@@ -208,8 +241,9 @@ export const MOODS: Mood[] = [
   },
   {
     cues: "do your best, good luck, let's go, I will try hard, you can do it, determined, leave it to me, challenge, don't give up",
+    needsItsWords: true,
     poses: ['PocketShirt'],
-    faces: ['Driven'],
+    faces: ['Cheeky', 'SmileBig'],
     listenerFace: 'Cute',
     mark: '🔥',
     picture: '💪',
@@ -221,7 +255,7 @@ export const MOODS: Mood[] = [
     listenerFace: 'Calm',
   },
   {
-    cues: "it's cold, freezing, chilly",
+    cues: "it's cold outside, freezing, chilly, cold weather",
     poses: ['FurJacket'],
     faces: ['Hectic'],
     listenerFace: 'Tired',
@@ -238,8 +272,8 @@ export const MOODS: Mood[] = [
     [
       ['Device', 'phone, make a call, phone number, text message, smartphone app'],
       ['Geek', 'computer, software, email, website, work online, data, programming'],
-      ['Gaming', 'video game, play a game, remote control, press the button'],
-      ['Paper', 'take notes, write it down, document, read, checklist, ticket, report'],
+      ['Gaming', 'video game, play a game, remote control, remote, press the button'],
+      ['Paper', 'take notes, write it down, document, checklist, report'],
     ] as const
   ).map(([pose, cues]): Mood => ({ cues, poses: [pose], faces: ['Smile'], listenerFace: 'Smile' })),
   {

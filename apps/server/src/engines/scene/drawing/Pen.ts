@@ -5,28 +5,28 @@ import type { Drawable, Options } from 'roughjs/bin/core';
 
 import { iconNameOf } from '../catalogue/props';
 import { type Box, middleOf, type Point } from '../geometry';
+import { OWN_ICONS } from './ownIcons';
+import { deepened } from './palette';
 
 export const INK = '#27231F';
 export const PAPER = '#FFFDF7';
 const ICON_GRID = 32;
 const ICON_MARGIN = 2.2;
-const WASH = 0.2;
+/** The wobble is the slowest part of a picture, and does not show on a smaller icon. */
+const LEAST_WOBBLY_SIDE = 90;
 
 const { icons } = createRequire(import.meta.url)('@iconify-json/fluent-emoji-flat/icons.json') as {
   icons: Record<string, { body: string }>;
 };
 
 /** Bends an icon's ruled edges as a hand would. */
-export const WOBBLE = `<filter id="wobble" x="-10%" y="-10%" width="120%" height="120%" color-interpolation-filters="sRGB">
+export const WOBBLE = `<filter id="wobble" filterUnits="userSpaceOnUse" x="-1" y="-1" width="34" height="34" color-interpolation-filters="sRGB">
 <feTurbulence type="fractalNoise" baseFrequency=".17"/>
 <feDisplacementMap in="SourceGraphic" scale="1.3" xChannelSelector="R" yChannelSelector="G"/>
 </filter>`;
 
 /** Thins a screen colour to a watercolour. */
-const washed = (colour: string): string =>
-  colour.replace(/[\da-f]{2}/gi, (channel) =>
-    Math.round(parseInt(channel, 16) * (1 - WASH) + 255 * WASH).toString(16),
-  );
+const washed = (colour: string): string => deepened(colour, 0.85);
 
 export interface Nib {
   colour: string;
@@ -96,9 +96,23 @@ export class Pen {
     );
   }
 
+  /** An oval of close crayon strokes. */
+  shade([x, y]: Point, width: number, height: number, colour: string): void {
+    const options = { fillStyle: 'hachure', hachureGap: 11, fillWeight: 3.5, stroke: 'none' };
+    this.draw(this.generator.ellipse(x, y, width, height, { ...this.options(colour), ...options }));
+  }
+
+  /** A round patch of colour with no outline. */
+  blot([x, y]: Point, size: number, colour: string): void {
+    const options = { ...this.options(colour), stroke: 'none', roughness: 1.4 };
+    this.draw(this.generator.ellipse(x, y, size, size, options));
+  }
+
   /** An emoji, inked round and washed with colour. */
   icon(emoji: string, { x, y, width }: Box): void {
-    const body = icons[iconNameOf(emoji)!]!.body.replace(/#[\da-f]{6}\b/gi, washed);
+    const shapes = OWN_ICONS[emoji] ?? icons[iconNameOf(emoji)!]!.body;
+    const wobble = width >= LEAST_WOBBLY_SIDE ? ' filter="url(#wobble)"' : '';
+    const body = shapes.replace(/#[\da-f]{6}\b/gi, washed);
     // The outline is drawn outside the shape, so the shape shrinks to keep it in the box.
     const scale = (width - 2 * this.nib.width) / ICON_GRID;
     const inked = (strokeWidth: number): string =>
@@ -106,7 +120,7 @@ export class Pen {
     const outline = this.nib.width * Math.min(2.2, 1 + width / 100);
     this.add(
       `<g transform="translate(${x + this.nib.width} ${y + this.nib.width}) scale(${scale})">` +
-        `<g filter="url(#wobble)">${inked(outline)}${inked(outline / 6)}</g></g>`,
+        `<g${wobble}>${inked(outline)}${inked(outline / 6)}</g></g>`,
     );
   }
 
@@ -117,10 +131,7 @@ export class Pen {
 
   /** Rubs out the scenery behind a box, so that what is drawn there stands out. */
   clear(box: Box): void {
-    const [x, y] = middleOf(box);
-    const size = box.width * 1.25;
-    const options = { ...this.options('#FFFFFFD9'), stroke: 'none', roughness: 1.8 };
-    this.draw(this.generator.ellipse(x, y, size, size, options));
+    this.blot(middleOf(box), box.width * 1.25, '#FFFFFFD9');
   }
 
   private options(fill?: string): Options {

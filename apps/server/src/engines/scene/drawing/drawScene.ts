@@ -1,17 +1,7 @@
 import type { Lang } from '@lts/protocol';
 import sharp from 'sharp';
 
-import { type Place, PLACES } from '../catalogue/places';
-import {
-  bottomOf,
-  type Box,
-  HEIGHT,
-  middleOf,
-  type Point,
-  rightOf,
-  squaresIn,
-  WIDTH,
-} from '../geometry';
+import { bottomOf, type Box, HEIGHT, clusterIn, type Point, rightOf, WIDTH } from '../geometry';
 import { layOut } from '../layout';
 import type { ScenePlan } from '../planScene';
 import { wrapPhrase } from '../wrapPhrase';
@@ -41,23 +31,12 @@ function drawBubble(pen: Pen, box: Box, tip: Point): void {
   );
 }
 
-function drawPicture(pen: Pen, icons: string[], room: Box): void {
-  const squares = squaresIn(
-    room,
-    icons.map(() => room.height),
-  );
-  squares.forEach((square, index) =>
-    pen.icon(icons[index]!, { ...square, y: middleOf(room)[1] - square.height / 2 }),
-  );
-}
-
 /** The scene as a WebP file. */
 export async function drawScene(
   plan: ScenePlan,
   { phrase, lang }: { phrase: string; lang: Lang },
   handwriting: Handwriting,
 ): Promise<Uint8Array> {
-  const place: Place = PLACES[plan.place];
   const lettering = wrapPhrase(phrase, lang, (text) => handwriting.measure(text, lang));
   const [speaker, listener] = await Promise.all([figureOf(plan.speaker), figureOf(plan.listener)]);
   const layout = layOut({
@@ -67,11 +46,11 @@ export async function drawScene(
     isSpeakerOnRight: plan.isSpeakerOnRight,
     hasPicture: plan.picture.length > 0,
     thingSides: plan.things.map(({ side }) => side),
-    isOnGround: place.furniture === 'ground',
+    isOnGround: plan.furniture === 'ground',
   });
 
   const pen = new Pen(plan.seed);
-  drawScenery(pen, place, plan.weather.sky);
+  drawScenery(pen, plan.scenery, plan.weather.sky, plan.wall);
   if (!layout.picture) layout.things.forEach((thing) => pen.clear(thing));
   if (plan.mark) pen.clear(layout.mark);
   pen.nib = MEDIUM;
@@ -79,11 +58,14 @@ export async function drawScene(
     const fixture = plan.fixtures[index];
     if (fixture) drawFixture(pen, fixture, corner, plan.weather);
   });
-  FURNITURE[place.furniture](pen, layout.furniture);
-  const pictureRoom =
-    layout.picture && DISPLAYS[place.display?.kind ?? 'thought'](pen, layout.picture);
+  FURNITURE[plan.furniture](pen, layout.furniture);
+  const pictureRoom = layout.picture && DISPLAYS[plan.display](pen, layout.picture);
   pen.nib = BOLD;
-  if (pictureRoom) drawPicture(pen, plan.picture, pictureRoom);
+  if (pictureRoom) {
+    clusterIn(pictureRoom, plan.picture.length).forEach((square, index) =>
+      pen.icon(plan.picture[index]!, square),
+    );
+  }
   plan.things.forEach(({ icon }, index) => pen.standingIcon(icon, layout.things[index]!));
   pen.add(placeFigure(speaker, layout.people[0], plan.isSpeakerOnRight));
   pen.add(placeFigure(listener, layout.people[1], !plan.isSpeakerOnRight));

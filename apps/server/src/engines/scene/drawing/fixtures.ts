@@ -11,6 +11,7 @@ export type Fixture =
   | 'sky'
   | { shelf: string[] }
   | { frame: string }
+  | { badge: string }
   | { hanging: string }
   | { floating: string };
 
@@ -41,6 +42,9 @@ export function drawFixture(pen: Pen, fixture: Fixture, box: Box, weather: Weath
     pen.box(inset(box, 10), COLOURS.wood);
     pen.box(inset(box, 18), COLOURS.white);
     pen.icon(fixture.frame, inset(box, 28));
+  } else if ('badge' in fixture) {
+    pen.ellipse([x, y], 104, 104, COLOURS.white);
+    pen.icon(fixture.badge, inset(box, 24));
   } else if ('hanging' in fixture) {
     pen.line([x, 0], [x, box.y + 26]);
     pen.icon(fixture.hanging, inset(box, 18));

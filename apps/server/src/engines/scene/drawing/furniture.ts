@@ -84,6 +84,10 @@ export const DISPLAYS = {
     }
     return inset(box, 18, 27);
   },
+  glow(pen, box) {
+    pen.blot(middleOf(box), Math.max(box.width, box.height) * 1.08, '#FFFFFFEB');
+    return inset(box, 6, 14);
+  },
   thought(pen, box) {
     const [x, y] = middleOf(box);
     const puffs = 11;
@@ -96,7 +100,7 @@ export const DISPLAYS = {
       (_, step) => `C${at(step + 0.1, 1.05)} ${at(step + 0.9, 1.05)} ${at(step + 1, 0.87)}`,
     );
     pen.path(`M${at(0, 0.87)}${arcs.join('')}z`, COLOURS.white);
-    return inset(box, box.width * 0.12, 26);
+    return inset(box, box.width * 0.11, box.height * 0.14);
   },
 } satisfies Record<string, (pen: Pen, box: Box) => Box>;
 export type Display = keyof typeof DISPLAYS;

@@ -118,6 +118,63 @@ export const ROOMS = {
     }
     pen.rect(-5, 2, WIDTH + 10, 12, COLOURS.stone);
   },
+  stickyNotes(pen) {
+    pen.rect(-5, 176, WIDTH + 10, 190, COLOURS.white);
+    for (const [row, y] of [192, 250, 308].entries()) {
+      across(
+        66,
+        (x, index) => {
+          if ((index * 5 + row * 3) % 4 === 0) return;
+          pen.rect(x, y, 42, 42, assorted(index + row * 2));
+          pen.line([x + 9, y + 18], [x + 33, y + 18]);
+        },
+        8 + row * 9,
+      );
+    }
+    pen.rect(-5, 366, WIDTH + 10, 9, COLOURS.stone);
+  },
+  pegboard(pen) {
+    pen.rect(-5, 176, WIDTH + 10, 200, COLOURS.paleWood);
+    for (let y = 196; y < 370; y += 32) {
+      across(32, (x) => pen.add(`<circle cx="${x}" cy="${y}" r="3" fill="${COLOURS.wood}"/>`), 16);
+    }
+    pen.rect(-5, 376, WIDTH + 10, 12, COLOURS.wood);
+  },
+  marquee(pen) {
+    for (const y of [-5, 392]) {
+      pen.rect(-5, y, WIDTH + 10, 34, COLOURS.purple);
+      across(48, (x) => pen.ellipse([x, y + 18], 16, 16, COLOURS.yellow), 24);
+    }
+  },
+  studioLamps(pen) {
+    for (const [x, way] of [
+      [60, 1],
+      [WIDTH - 60, -1],
+    ] as const) {
+      pen.add(
+        `<path d="M${x} 150L384 230V${FLOOR_Y}H${x + way * 130}z" fill="#fff" opacity=".6"/>`,
+      );
+      pen.line([x, 170], [x, FLOOR_Y]);
+      pen.path(`M${x - way * 28} 150l${way * 44}-6 ${way * 16} 44 ${way * -52} 4z`, COLOURS.slate);
+    }
+  },
+  redCarpet(pen) {
+    across(128, (x) => {
+      pen.path(`M${x} 372q64 56 128 0v9q-64 56-128 0z`, COLOURS.red);
+      pen.rect(x - 4, 366, 8, FLOOR_Y - 366, COLOURS.yellow);
+      pen.ellipse([x, 360], 20, 20, COLOURS.yellow);
+    });
+    pen.rect(-5, FLOOR_Y, WIDTH + 10, 70, COLOURS.red);
+    for (let piece = 0; piece < 36; piece++) {
+      pen.blot([(piece * 173) % WIDTH, 20 + ((piece * 97) % 320)], 11, assorted(piece));
+    }
+  },
+  soundBars(pen) {
+    across(32, (x, index) => {
+      const height = 50 + ((index * 47) % 150);
+      pen.roundRect(x + 5, FLOOR_Y - height, 22, height, assorted(index >> 1));
+    });
+  },
   gallery(pen) {
     for (const x of [20, WIDTH - 90]) {
       pen.rect(x, 180, 70, FLOOR_Y - 180, COLOURS.white);
