@@ -109,7 +109,7 @@ function arrange(input: LayoutInput): Layout {
       : {
           ...centre,
           y: bottomOf(mark) + 2,
-          height: Math.min(220, SURFACE_Y + 30 - bottomOf(mark)),
+          height: Math.min(220, surfaceY - 3 * GAP - bottomOf(mark)),
         };
   const thingsTop = input.hasPicture ? bottomOf(picture) + 2 * GAP : surfaceY - 180;
   const thingsRoom = inset({ ...centre, y: thingsTop, height: surfaceY - thingsTop }, GAP, 0);

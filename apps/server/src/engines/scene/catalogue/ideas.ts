@@ -70,7 +70,7 @@ export const IDEAS: Record<string, string> = {
   '🍎 🍊':
     'different, differ, difference, contrast, distinguish, other, opposite, separate, respectively',
   '🐧 🐧':
-    'same, similar, similar to, like, alike, resemble, identical, match, pair, both, copy, in common, me too, imitate',
+    'same, similar, similar to, alike, resemble, identical, match, pair, both, copy, in common, me too, imitate',
   '✂️': 'cut, divide, split, apart, half, edit, shorten',
   '🍕 👥': 'share, distribute, hand out, portion',
   '🤲 🎁':
@@ -152,7 +152,7 @@ export const IDEAS: Record<string, string> = {
 
 /** Words with nothing to draw. The line's situation is shown, with one of these as a sign by the speaker. */
 export const SMALL_WORDS: Record<string, string> = {
-  '💭': 'well, um, like, you know, just, let me see, a pause before speaking, a filler in speech, said to soften, anyway, something like, somehow, how shall I put it, or something, in a way, off the top of the head, said while thinking',
+  '💭': 'well, um, like, resembling or similar, you know, just, let me see, a pause before speaking, a filler in speech, said to soften, anyway, something like, somehow, how shall I put it, or something, in a way, off the top of the head, said while thinking',
   '💬': 'I mean, that is to say, in other words, that is, namely, so to speak, rephrase, 就是, in terms of, sum up, in a nutshell, in short',
   '☝️': 'for example, for instance, example, such as, in particular, one thing, by the way, incidentally, speaking of, actually, in fact, basically, to be honest, point out, one, single, case, bring up, come to think of it, as far as I know, as far as, according to, in the first place, while at it',
   '💯': 'very, really, extremely, so, quite, pretty, considerably, totally, completely, absolutely, truly, tremendous, incredibly, super, entirely, fully, perfect, thoroughly, too, utterly, fairly, really is, at all, especially so, simply, awfully, a great deal',

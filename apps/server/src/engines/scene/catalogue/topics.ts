@@ -108,7 +108,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🧒': 'child, children, kid, son, daughter, boy, girl, pupil, teenager, grandchild',
     '👶 🍼': 'baby, infant, childcare, raise a child, diaper, cuddle',
     '👵 👴': 'elderly, grandparents, grandmother, grandfather, old person, retire, grow old',
-    '🐶 🐱': 'pet, keep a pet, animal',
+    '🐶 🐱': 'pet, keep a pet, animal, 飼う',
     '🧹': 'clean, cleaning, tidy up, housework, sweep, chores, dirty, messy, vacuum cleaner, dust',
     '🗑️': 'throw away, rubbish, garbage, waste, delete, remove, get rid of, discard, recycle',
     washer: 'laundry, washing, washing machine, wash, dry clothes',
@@ -194,7 +194,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
   },
   street: {
     '🚗': 'drive, driving, car, traffic, traffic jam, road, parking, transport, vehicle',
-    '📍 🗺️': 'address, directions, neighbourhood, street, lane, alley, intersection',
+    '🗺️ 📍': 'address, directions, neighbourhood, street, lane, alley, intersection',
     '🏗️': 'building, construction, be built, rebuild',
   },
   park: {

@@ -6,7 +6,7 @@ import type { Drawable, Options } from 'roughjs/bin/core';
 import { iconNameOf } from '../catalogue/props';
 import { type Box, middleOf, type Point } from '../geometry';
 import { OWN_ICONS } from './ownIcons';
-import { deepened } from './palette';
+import { assorted, deepened } from './palette';
 
 export const INK = '#27231F';
 export const PAPER = '#FFFDF7';
@@ -43,7 +43,12 @@ export class Pen {
   private readonly parts: string[] = [];
   nib = FAINT;
 
-  constructor(private seed: number) {}
+  /** This picture's colour for sofas, lampshades and the like. */
+  readonly accent: string;
+
+  constructor(private seed: number) {
+    this.accent = assorted(seed);
+  }
 
   get svg(): string {
     return this.parts.join('');

@@ -29,7 +29,7 @@ export function drawFixture(pen: Pen, fixture: Fixture, box: Box, weather: Weath
   } else if (fixture === 'lamp') {
     pen.line([x, 0], [x, y - 26]);
     pen.ellipse([x, y + 16], 26, 26, COLOURS.yellow);
-    pen.path(`M${x - 42} ${y + 14}q4-40 42-40t42 40z`, COLOURS.teal);
+    pen.path(`M${x - 42} ${y + 14}q4-40 42-40t42 40z`, pen.accent);
   } else if (fixture === 'sky') {
     pen.icon(weather.sign, inset(box, 14));
   } else if ('shelf' in fixture) {

@@ -46,7 +46,7 @@ export const FURNITURE = {
     }
   },
   stage(pen, box) {
-    pen.rect(box.x, box.y, box.width, box.height + 5, COLOURS.purple);
+    pen.rect(box.x, box.y, box.width, box.height + 5, pen.accent);
     for (let bulb = 1; bulb < 6; bulb++) {
       pen.ellipse([box.x + (bulb * box.width) / 6, box.y + 26], 15, 15, COLOURS.yellow);
     }

@@ -64,15 +64,15 @@ export const ROOMS = {
     pen.rect(-5, 330, WIDTH + 10, FLOOR_Y - 330, COLOURS.paleWood);
     across(26, (x) => pen.line([x, 330], [x, FLOOR_Y]), 7);
     across(96, (x) => {
-      pen.rect(x + 3, 172, 90, 76, COLOURS.blue);
+      pen.rect(x + 3, 172, 90, 76, pen.accent);
       pen.ellipse([x + 48, 212], 30, 30, COLOURS.white);
     });
     pen.rect(-5, 165, WIDTH + 10, 8, COLOURS.wood);
   },
   sofa(pen) {
-    for (const x of [150, 306, 462]) pen.roundRect(x, 325, 156, 95, COLOURS.teal);
-    pen.roundRect(130, 405, 508, 55, COLOURS.teal);
-    for (const x of [108, 616]) pen.roundRect(x, 372, 44, 92, COLOURS.teal);
+    for (const x of [150, 306, 462]) pen.roundRect(x, 325, 156, 95, pen.accent);
+    pen.roundRect(130, 405, 508, 55, pen.accent);
+    for (const x of [108, 616]) pen.roundRect(x, 372, 44, 92, pen.accent);
   },
   clothesRail(pen) {
     pen.line([0, 215], [WIDTH, 215]);
