@@ -112,9 +112,11 @@ test('a word with nothing to draw shows what its line is about', () => {
   assert.deepEqual(plan({ subject, place: 'clinic' }).picture, ['🩺']);
 });
 
-test('"many" shows many of what the line names', () => {
+test('"many" and "bring" show what the line names', () => {
   const { picture } = plan({ subject: propFor('many'), otherProps: [propFor('paperwork')] });
   assert.deepEqual(picture, ['📄', '📄', '📄']);
+  const brought = plan({ subject: propFor('bring'), otherProps: [propFor('umbrella')] });
+  assert.match(brought.picture.join(''), /^🫳☂/u);
 });
 
 test('a line that names no place gets no props that it does not name', () => {

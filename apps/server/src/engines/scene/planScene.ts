@@ -10,6 +10,7 @@ import type { Reading } from './readScene';
 
 const SIDES = { subject: 180, named: 104, dressing: 84 };
 const MAX_PICTURE_ICONS = 3;
+const ANY_OBJECT = ['📦', '🎁'];
 const FOR_ANY_TALK: PlaceName[] = ['anywhere', 'anywhere', 'anywhere', 'livingRoom', 'cafe'];
 
 export interface ScenePlan {
@@ -33,10 +34,13 @@ export interface ScenePlan {
   seed: number;
 }
 
-/** A picture of one icon repeated, as for "many", repeats what the line is about. */
-function iconsOf({ icons }: Prop, topic?: Prop): string[] {
+/** "Many" repeats what the line is about, and "bring" or "get" takes the object that it names. */
+function iconsOf({ icons, kind }: Prop, topic?: Prop): string[] {
+  if (kind !== 'idea' || topic?.icons.length !== 1) return icons;
   const isRepeated = icons.length > 1 && new Set(icons).size === 1;
-  return isRepeated && topic?.icons.length === 1 ? icons.map(() => topic.icons[0]!) : icons;
+  const isReplaced = (icon: string): boolean =>
+    isRepeated || (topic.kind === 'thing' && ANY_OBJECT.includes(icon));
+  return icons.map((icon) => (isReplaced(icon) ? topic.icons[0]! : icon));
 }
 
 /** The phrase's own prop is the largest thing drawn. Without one, the line's topic takes its place. */

@@ -10,7 +10,7 @@ const ENOUGH = {
   /** Where the line offers nothing else to draw. */
   loneSubject: 0.58,
   plainWord: 0.05,
-  otherWord: 0.24,
+  otherWord: 0.27,
   lineTopic: 0.4,
   mood: 0.66,
   lineMood: 0.52,

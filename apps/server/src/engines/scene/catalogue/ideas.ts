@@ -7,23 +7,23 @@ export const IDEAS: Record<string, string> = {
   '🏠 ↩️': 'go back, come back, going back, get back, go home',
   '↩️': 'reverse, return, back, turn around, circle back, put back, give back, comeback',
   '📌 ❗':
-    'must, need, need to, have to, have got to, should, ought to, be supposed to, had better, necessary, require, obligation, duty, be sure to, supposed to, be bound to, be required to',
+    'must, need, need to, have to, have got to, should, ought to, be supposed to, had better, necessary, require, obligation, duty, be sure to, supposed to, be bound to, be required to, have no other choice, can only',
   '❗': 'important, essential, priority, main, serious, urgent, key, major, matter, significant, crucial, emphasis',
-  '🤏': 'a little, kind of, sort of, not very, not much, not really, few, slightly, a bit, almost, nearly, barely, somewhat, rather, more or less, at least, rarely, hardly, about, approximately, roughly, around, just barely, at most, not necessarily, or so, moderate, some, a little more',
+  '🤏': 'a little, kind of, sort of, not very, not much, not really, few, slightly, a bit, almost, nearly, barely, somewhat, rather, more or less, at least, rarely, hardly, about, approximately, roughly, around, just barely, at most, not necessarily, or so, moderate, some, a little more, not quite',
   '⬅️': 'left, on the left side, before, previous, earlier, last time, beforehand, former',
   '👌': 'can, be able to, possible, may, feasible, manage to, okay, all right, fine, enough, sufficient, might as well, properly, acceptable, allow, permit, feel free, no need to worry, get the hang of, reachable',
 
   // Thinking and knowing
   '💡': 'idea, insight, inspiration, suggestion, suggest, proposal, propose, concept, invention, hint, tip, come up with, realize, notice, creative, ingenuity, original, innovative, think of, how about, think outside the box, so it turns out',
   '🧠 💡':
-    'understand, comprehend, know, know about, be aware of, knowledge, be familiar with, well-informed, figure out, make sense, clever, smart, wisdom, work out, see, reasonable, recognize, clear, obvious, know well, know clearly, knowledgeable, identify, logical',
+    'understand, comprehend, know, know about, be aware of, knowledge, be familiar with, well-informed, figure out, make sense, clever, smart, wisdom, work out, see, reasonable, recognize, clear, obvious, know well, know clearly, knowledgeable, identify, logical, got it, I get it',
   '🧠 📷':
     'remember, memory, recall, memorize, recollect, impression, remind, bear in mind, unforgettable, if I remember rightly, ring a bell, call to mind',
   '🧠 💨': 'forget, slip the mind, forgetful, absent-minded, carelessly',
   '🧠 💭':
     'think, consider, thought, think about, ponder, reflect on, logic, analyze, mind, psychology, believe, reckon, opinion, point of view, be of the opinion, theory, take into account, consideration, sleep on it',
   '🤔': 'maybe, perhaps, probably, possibly, might, uncertain, vague, hard to say, have a feeling that, feel, apparently, seem, look like, sound like, guess, suppose, assume, wonder, likely, as if, on the fence, up in the air, not be sure, doubtful',
-  '🔮': 'predict, fortune-telling, forecast, expect, estimate, fate, future, horoscope, someday, potential',
+  '🔮': 'predict, forecast, expect, fate, future, someday, potential',
   '🌈 ☁️':
     'imagine, imagination, dream, fantasy, mental image, vision, ideal, abstract, daydream, delusion, paradise',
   '🌠': 'wish, hope, hopefully, desire, want, want to, would like, long for, aspiration, yearn for, want to do, feel like, eager, unable to wait',
@@ -44,9 +44,9 @@ export const IDEAS: Record<string, string> = {
   '🤫': 'secret, quiet, silent, confidential, private, hide, low-key',
   '🤥': 'lie, deceive, cheat, fake, fraud, pretend',
   '👀': 'look, look at, see, watch, view, observe, have a look, appearance, looks, visible, stare, visual, glance, stand out, keep an eye on, follow with interest',
-  '👂': 'listen, hear, heard of, hear about, it is said, rumour, reportedly, sound',
+  '👂': 'listen, hear, heard of, hear about, it is said, rumour, reportedly, sound, listener, good listener',
   '🗣️': 'speak, say, tell, voice, speech, pronounce, mention, express, shout, describe, inform, let someone know',
-  '💬': 'conversation, chat, talk, talk about, discuss, discussion, comment, topic, communicate, sound people out, feedback, reply, respond, reaction, consult, message',
+  '💬': 'conversation, chat, talk, talk about, discuss, discussion, comment, topic, communicate, sound people out, feedback, reply, respond, reaction, consult, message, argument, argue, debate',
   '👍': 'good, helpful, recommend, recommendation, nice, not bad, pretty good, worthwhile, worth, praise, advantage, benefit, excellent, useful, convenient, handy, merit, strong point, user-friendly, better, effective, practical, good value, good reviews, sounds good, be a help, instructive, thankfully, positive, well done, worth a visit',
   '👎': 'bad, poor quality, disadvantage, terrible, awful, dislike, hate, criticize, inconvenient, worse, drawback, ugly',
   '😐': 'so-so, ordinary, normal, usual, common, plain, mediocre, typical, general',
@@ -64,7 +64,7 @@ export const IDEAS: Record<string, string> = {
   '📉': 'decrease, reduce, decline, drop, go down, loss, lower, low, less, cut down, minimum',
   '🧮': 'number, count, calculate, total, amount, quantity, how many, sum, double, hundred, thousand, million, in total, twice, figure, altogether',
   '🍎 🍎 🍎':
-    'many, much, a lot, plenty, numerous, abundant, several, lots of, quite a few, all, everything, most, full, whole, too much, a couple of',
+    'many, much, a lot, plenty, numerous, abundant, several, lots of, quite a few, all, everything, most, full, whole, too much, a couple of, too many, overall, countless',
   '🍎 🍌 🍇':
     'various, variety, kind, kind of, type, category, diverse, all sorts, genre, assortment',
   '🍎 🍊':
@@ -85,15 +85,16 @@ export const IDEAS: Record<string, string> = {
   '🐘 🐁': 'big, large, huge, giant, heavy, enormous, massive, largest',
   '🐜 🔍': 'small, tiny, little, miniature, compact',
   '📏': 'size, length, long, tall, high, height, deep, measure, distance, width, area, scale, standard, square metre, short, thin, thick, range, scope, wide, narrow, spacious, space, cover an area',
-  '🔺 🟦': 'shape, form, square, triangle, round, curve, geometry, irregular, pattern',
+  '🔺 🟦':
+    'shape, form, square, triangle, round, curve, geometry, irregular, pattern, three-dimensional, dimensional, fold, flat',
   '🪶': 'lightweight, light, soft, gentle, fluffy',
   '😎 👌':
-    'easy, simple, effortless, casual, no trouble, smooth, stylish, handsome, a piece of cake, piece of cake, straightforward',
+    'easy, simple, effortless, casual, no trouble, smooth, stylish, handsome, a piece of cake, piece of cake, straightforward, cool, competent, well qualified',
   '🧗': 'difficult, hard, challenge, tough, struggle, effort, hardship, overcome, not easily, not easy, tricky, strict, なかなか, climb',
   '💪': 'strong, strength, power, energetic, healthy, do your best, vigorous, try, try hard, attempt, confidence, work hard, motivation, persevere, diligent, go all out, go the extra mile, trial and error, powerful, willing',
-  '🚀': 'fast, quick, quickly, speed, immediately, right away, soon, launch, efficient, in no time',
+  '🚀': 'fast, quick, quickly, speed, immediately, right away, soon, launch, efficient, in no time, in one go, all at once',
   '🐢': 'slow, slowly, delay, take your time, leisurely, at your own pace',
-  '✨': 'new, fresh, beautiful, pretty, shiny, wonderful, brilliant, fancy, splendid, gorgeous, lovely, latest, magnificent, elegant',
+  '✨': 'new, fresh, beautiful, pretty, shiny, wonderful, brilliant, fancy, splendid, gorgeous, lovely, latest, magnificent, elegant, unprecedented, vivid, good-looking',
   '💎': 'valuable, precious, rare, luxury, quality, special, unique, treasure, especially, distinctive, characteristic, specialized, exquisite, value',
   '🐣': 'cute, adorable, beginner, first time, origin, originally, young, inexperienced, newcomer, for the first time, make a debut',
   '😠': 'get angry, be scolded, scold, anger, annoying',
@@ -119,7 +120,7 @@ export const IDEAS: Record<string, string> = {
   '📜': 'ancient, old times, the past, era, classic, long ago, legend, old, once, formerly, used to',
   '🎞️ 🧸':
     'nostalgic, childhood, back then, in those days, good old days, at that time, youth, generation',
-  '🤹': 'busy, hectic, very busy, peak season, juggle, multitask, versatile',
+  '🤹': 'busy, hectic, very busy, peak season, juggle, multitask, versatile, overdo it, overwork, have a lot to do',
   '🚦': 'start, begin, beginning, kick off, get going, go ahead, ready, first, first of all, at first, in advance, ahead, get the ball rolling, from scratch, set about',
   '🏁': 'finish, end, complete, final, done, conclusion, last, finally, in the end, end up, eventually, wrap up, stop work for the day, accomplish, call it a day, at last, at the end of the day, finish work',
   '🛑': 'stop, hold back, put up with, endure, quit, give up, halt, pause, limit, restrict, refrain',
@@ -139,11 +140,11 @@ export const IDEAS: Record<string, string> = {
   '🤝': 'agreement, cooperate, collaborate, promise, partner, trust, relationship, meet, encounter, introduce, help, support, each other, get along, on the same page, run into, touch base, associate with, keep company with, be considerate',
   '👥': 'group, member, together, gather, get together, community, society, social, public, population, belong to, club',
   '🧍': 'alone, person, oneself, individual, personal, personally, someone, who, on their own, guy, human, anyone',
-  '🔗': 'connect, link, relate, related, combine, attach, integrate, mix, based on, tie, bind, belong under, affiliated',
+  '🔗': 'connect, link, relate, related, combine, attach, integrate, mix, based on, tie, bind, belong under, affiliated, surround, affix',
   '🪪': 'name, be called, identity, profile, nickname, title, personal details, licence, known as, alias',
   '🌟': 'famous, popular, popularity, well-known, fame, reputation, outstanding, renowned, become famous, come into fashion, known to everyone, illustrious, prominent, big hit',
   '🥇 🥈 🥉': 'second, third, fifth, seventh, order, sequence, rank, level',
-  '🥇': 'first place, number one, top, best, ranking, the most, record holder, success, succeed, achievement, achieve',
+  '🥇': 'first place, number one, top, best, ranking, the most, record holder, success, succeed, achievement, achieve, best of an award',
   '🗺️ 📍':
     'place, somewhere, location, position, nearby, near, close to, where, spot, be located, local, surroundings, destination, arrive, next to, come from, within, in the middle of, vicinity, adjacent, close neighbor, right next to',
   '🧭': 'direction, north, south, east, west, side, in front of, behind, turn a corner, east side, middle, above, below, under, over, up, down, across, bottom, front, corner, edge, between',

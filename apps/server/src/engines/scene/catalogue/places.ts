@@ -248,7 +248,7 @@ export const PLACES = {
     cues: 'airport, flight, travel abroad, passport, boarding pass, trip, luggage, foreign country, vacation',
     sceneries: ['runway'],
     furniture: 'bench',
-    fixtures: [{ floating: '✈️' }, 'sky'],
+    fixtures: ['sky', { floating: '☁️' }],
     things: ['🧳', '🎒'],
     emblem: '✈️',
   },

@@ -35,6 +35,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🪄': 'magic, wizard, fairy tale, special effects',
     '🎨 🎸': 'hobby, pastime',
     '👥': 'people, crowd, crowded, everybody, queue',
+    '🔮 ⭐': 'fortune-telling, horoscope, divination, palm reading, zodiac sign',
     '👮': 'police, police officer',
     '🥤': 'drink, beverage, thirsty, vending machine',
   },
@@ -43,7 +44,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '💻 🌙': 'overtime, night shift, work late',
     '🏢': 'company, office, corporation, organization, workplace, firm, department, institution, agency, headquarters',
     '🧑‍💼': 'manager, boss, chief, department head, president, colleague, employee, staff, client, leader, person in charge, agent, secretary, senior colleague',
-    '💻': 'computer, laptop, software, program, online, internet, website, web page, technology, digital, download, remote work, work from home, monitor, network, log in, engineer, server, database, install, wireless, off-line, log on',
+    '💻': 'computer, laptop, software, program, online, internet, website, web page, technology, digital, download, remote work, work from home, monitor, network, log in, engineer, server, database, install, wireless, off-line, log on, Wi-Fi',
     '📄': 'document, paper, file, page, information, form to fill in, content, text, photocopy, version, paperwork, office work, clerical work, print, folder, account, material',
     '📝': 'write, note, write down, take notes, draft, summary, diary, submit, fill in, fill out',
     '📄 🖊️': 'contract, sign a contract, deal, negotiate, terms',
@@ -67,15 +68,16 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '📱 👆':
       'interface, user interface, touch screen, menu of options, display, click, scroll, icon',
     '🔌': 'plug in, switch on, switch off, turn on, turn off, cable, wire, charger, circuit, chip',
-    '🔧': 'repair, fix, tool, do it yourself, maintenance',
+    '🔧': 'repair, fix, tool, do it yourself, maintenance, plumber, mechanic',
     '🏭': 'factory, manufacture, industry, industrial, production, manufacturer, metal',
-    '🔬': 'science, experiment, laboratory, scientific, research, researcher, trial',
+    '🔬': 'science, experiment, laboratory, scientific, research, researcher, trial, field of study, speciality',
   },
   classroom: {
     '🧑‍🏫': 'teach, teacher, professor, lesson, lecture, class, course, instruct, demonstrate, advice, tutor',
     '🎓': 'graduate, graduation, university, college, student, education, degree course, academic, qualification, major subject, enrol, semester, thesis, study abroad, postgraduate, doctorate',
     '🏫': 'school, primary school, high school, junior high school, kindergarten, nursery school, campus, classmate, school year, club activities',
-    '📝 💯': 'exam, test, homework, entrance exam, pass an exam, grade, quiz',
+    '📝 ⏱️':
+      'exam, test, homework, entrance exam, pass an exam, grade, quiz, fail an exam, examination',
     '📖 ✏️': 'study, learn, revise, practice, preparation for a lesson',
     '🔤': 'language, word, English, Chinese language, translate, letter of the alphabet, spelling, grammar, vocabulary, dialect, linguistics',
     '🔢': 'mathematics, arithmetic',
@@ -87,8 +89,8 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
   },
   restaurant: {
     '🍽️': 'meal, food, eat, dinner, lunch, dish, hungry, side dish, restaurant, eat out, menu, order food, buffet, all you can eat, waiter, canteen, gourmet',
-    '😋': 'delicious, tasty, taste, flavour, texture of food, appetite, full stomach',
-    '🧾': 'the bill, receipt, invoice, pay the bill',
+    '😋': 'delicious, tasty, taste, flavour, texture of food, appetite, full stomach, delicacy, culinary delicacy',
+    '🧾': 'the bill, bill, refund, quotation, estimate, receipt, invoice, pay the bill',
   },
   kitchen: {
     '🧑‍🍳': 'cook, cooking, recipe, cuisine, home-made, bake, chef, kitchen, cook for oneself, knead, cooking for oneself',
@@ -112,7 +114,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🧹': 'clean, cleaning, tidy up, housework, sweep, chores, dirty, messy, vacuum cleaner, dust',
     '🗑️': 'throw away, rubbish, garbage, waste, delete, remove, get rid of, discard, recycle',
     washer: 'laundry, washing, washing machine, wash, dry clothes',
-    cooler: 'air conditioner, air conditioning, heating, heater, cooler, electric fan',
+    cooler: 'air conditioner, air conditioning, heating, heater, electric fan',
     '🧘': 'relax, yoga, calm, rest, stretch, peaceful, comfortable, healing, soothe, free time, day off, take it easy, lazy, idle, breathe, change of pace, at leisure, lazing around, refreshed, stress relief, in a daze, room to spare, skive, skip work, slack off, lie around',
   },
   tvRoom: {
@@ -129,7 +131,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🦷 🪥': 'tooth, dentist, brush teeth',
     '🤧': 'allergy, hay fever, pollen, sneeze',
     '😷': 'face mask, mask, pandemic, coronavirus',
-    '🤕': 'injury, pain, hurt, headache, wound, ache, stiff shoulders, back pain',
+    '🤕': 'injury, pain, hurt, headache, wound, ache, stiff shoulders, back pain, throat, sore throat, stomach ache, backache',
     '🩺': 'doctor, health, medical, check-up, treatment, nurse, physical condition, surgery, symptom, body, recover, clinic',
   },
   cinema: {
@@ -147,7 +149,8 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
   },
   filmSet: {
     '🎥 🎬': 'director, direct, direct a film, shoot a film, make a movie, filming, cinematography',
-    '🎥 🏢': 'producer, film studio, film company, produced by a studio, distributor, 出品',
+    '🎥 🏢':
+      'producer, film studio, film company, produced by a studio, distributor, 出品, produce a film',
     '✍️ 🎬': 'screenwriter, screenplay, script, adapt a novel, adaptation, dialogue lines',
   },
   awards: {
@@ -187,13 +190,15 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🏨': 'hotel, inn, stay overnight, accommodation, reservation, book a room, check in',
     '🚪 ⏰': 'opening hours, open to the public, business hours, closing time',
   },
-  station: { '🚃': 'train, commute, subway, railway, station, ride, transfer trains, last train' },
+  station: {
+    '🚃': 'train, platform, subway station, timetable, commute, subway, railway, station, ride, transfer trains, last train',
+  },
   airport: {
     '✈️': 'fly, flight, aeroplane, airport, go abroad, abroad, overseas, passport',
     '🧳': 'travel, trip, journey, vacation, holiday, tour, luggage, depart, outing, summer holiday, day trip, long weekend, go on an outing',
   },
   street: {
-    '🚗': 'drive, driving, car, traffic, traffic jam, road, parking, transport, vehicle',
+    '🚗': 'drive, driving, car, traffic, traffic jam, road, parking, transport, vehicle, driving school, driving licence',
     '🗺️ 📍': 'address, directions, neighbourhood, street, lane, alley, intersection',
     '🏗️': 'building, construction, be built, rebuild',
   },
@@ -207,7 +212,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🍁': 'autumn, autumn leaves',
     '⛄': 'winter, snow, cold weather, freeze',
     '☀️': 'sunny, clear weather, sunshine, bright, sunburn, daytime, clear up, fine weather, shine',
-    '🥵 ☀️': 'hot weather, heatwave, sweat, heatstroke, muggy, 暑い, summer heat',
+    '🥵 ☀️': 'hot weather, heatwave, sweat, heatstroke, muggy, 暑い, summer heat, overheat',
     '⛅': 'weather, cloudy, climate, weather forecast, sky',
     '🌧️ ☂️': 'rain, rainy season, wet, downpour, humid, humidity, 降る',
     '🌪️': 'typhoon, storm, strong wind, wind, disaster, hurricane, thunder, earthquake',
@@ -231,8 +236,8 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🐠 🐬': 'aquarium, marine life',
   },
   sportsGround: {
-    '🏃': 'run, running, exercise, sport, jogging, marathon, athlete, active, stamina',
-    '🏋️': 'work out, gym, weight training, training, muscle, fitness, diet, lose weight, gain weight, body weight, dieting',
+    '🏃': 'run, running, exercise, sport, jogging, marathon, athlete, active, stamina, activity, archery, physical activity',
+    '🏋️': 'work out, gym, weight training, strength training, muscle, fitness, diet, lose weight, gain weight, body weight, dieting',
     '🏟️ 📣':
       'stadium, competition, contest, tournament, sports match, cheer on, player, Olympics, compete',
   },
