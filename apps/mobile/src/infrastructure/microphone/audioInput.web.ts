@@ -16,21 +16,28 @@ function closeDevice(device: MediaStream): void {
   for (const track of device.getTracks()) track.stop();
 }
 
+/** Async, so that a page without worklets fails here only after `openDevice` has said why. */
+async function loadTap(context: AudioContext): Promise<void> {
+  await context.audioWorklet.addModule('/microphone-worklet.js');
+}
+
 export const audioInput: AudioInput = {
   async requestPermission() {
     closeDevice(await openDevice());
     return true;
   },
   async start(onChunk) {
-    const device = await openDevice();
+    const opening = openDevice();
     // At the hardware's own rate, since Firefox connects a microphone at no other.
     const context = new AudioContext();
     function stop(): void {
-      closeDevice(device);
+      opening.then(closeDevice, () => undefined);
       void context.close();
     }
     try {
-      await context.audioWorklet.addModule('/microphone-worklet.js');
+      const [device] = await Promise.all([opening, loadTap(context)]);
+      // A browser may hold back a context that was made before the microphone was allowed.
+      context.resume().catch(() => undefined);
       const tap = new AudioWorkletNode(context, 'microphone-tap', {
         channelCount: 1,
         channelCountMode: 'explicit',

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { MessagePanel } from '@/components/MessagePanel';
@@ -15,7 +15,10 @@ interface LatestReturnsProps {
   today: Day;
 }
 
-export function LatestReturns({ latest, today }: LatestReturnsProps): ReactElement {
+export const LatestReturns = memo(function LatestReturns({
+  latest,
+  today,
+}: LatestReturnsProps): ReactElement {
   const { common, home, review } = useCatalogue();
   const formatDate = useDateFormat();
   return (
@@ -41,4 +44,4 @@ export function LatestReturns({ latest, today }: LatestReturnsProps): ReactEleme
       )}
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,7 @@ import { useStartLive } from '@/features/live/hooks/useStartLive';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { shadows } from '@/theme/shadows';
 
-export function ListenPanel(): ReactElement {
+export const ListenPanel = memo(function ListenPanel(): ReactElement {
   const { common, home } = useCatalogue();
   const { start, isDisabled } = useStartLive();
   return (
@@ -42,4 +42,4 @@ export function ListenPanel(): ReactElement {
       />
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { type Balance, totalSecondsLeft } from '@lts/protocol';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { StatTiles } from '@/components/StatTiles';
 import { formatMinutes } from '@/domain/duration';
@@ -16,7 +16,10 @@ interface OverviewTilesProps {
   overview: Overview | undefined;
 }
 
-export function OverviewTiles({ balance, overview }: OverviewTilesProps): ReactElement {
+export const OverviewTiles = memo(function OverviewTiles({
+  balance,
+  overview,
+}: OverviewTilesProps): ReactElement {
   const { home } = useCatalogue();
   return (
     <StatTiles
@@ -52,4 +55,4 @@ export function OverviewTiles({ balance, overview }: OverviewTilesProps): ReactE
       ]}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -67,7 +67,8 @@ export function useLiveSession(firstPlan: LivePlan): LiveSession {
       }),
   );
 
-  useEffect(() => {
+  // Before the first frame, so that the microphone opens while that is drawn.
+  useLayoutEffect(() => {
     session.resume();
     return () =>
       void session.stop().then(() => {

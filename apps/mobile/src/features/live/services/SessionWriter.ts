@@ -14,7 +14,8 @@ export class SessionWriter {
   private readonly returnWatch: ReturnWatch;
   private readonly unsaved = new Map<string, Segment>();
   private isStored = false;
-  private lastWrite = Promise.resolve(true);
+  /** A write that is still in the store's queue, and will take all that is unsaved by its turn. */
+  private queued?: Promise<boolean>;
 
   constructor(
     private readonly services: Services,
@@ -41,35 +42,45 @@ export class SessionWriter {
 
   /** Says whether everything so far is stored. */
   save(): Promise<boolean> {
-    return this.inTurn(() => this.writeUnsaved());
+    if (this.queued) return this.queued;
+    const write = this.attempt(() => this.writeUnsaved()).finally(() => {
+      // A transaction that could not begin never had its turn.
+      if (this.queued === write) this.queued = undefined;
+    });
+    return (this.queued = write);
   }
 
   close(): Promise<boolean> {
     const { store, now } = this.services;
-    return this.inTurn(async () => {
+    return this.attempt(async () => {
       await this.writeUnsaved();
       await store.write((tables) => closeSession(tables, this.session, now()));
     });
   }
 
-  private inTurn(work: () => Promise<void>): Promise<boolean> {
-    return (this.lastWrite = this.lastWrite.then(work).then(
+  private attempt(work: () => Promise<void>): Promise<boolean> {
+    return work().then(
       () => true,
       () => {
         this.events.onFailure();
         return false;
       },
-    ));
+    );
   }
 
+  /** Joins the store's queue at once, so that a tap on a line's bookmark finds the line stored. */
   private async writeUnsaved(): Promise<void> {
-    const { session } = this;
-    const lines = [...this.unsaved.values()];
+    let lines: Segment[] = [];
     const inserted = await this.services.store.write(async (tables) => {
+      this.queued = undefined;
+      const { session } = this;
       const { billedSeconds, langs } = session;
-      if (!this.isStored) await tables.sessions.insert(session);
-      // What arrives after the user has deleted the Session must not bring it back.
-      else if (!(await tables.sessions.get(session.id))) return [];
+      lines = [...this.unsaved.values()];
+      if (!(await tables.sessions.get(session.id))) {
+        // What arrives after the user has deleted the Session must not bring it back.
+        if (this.isStored) return [];
+        await tables.sessions.insert(session);
+      }
       await tables.sessions.update(session.id, { billedSeconds, langs });
       const results = [];
       for (const line of lines) {

@@ -1,4 +1,4 @@
-import type { EngineState, ServerMessage } from '@lts/protocol';
+import type { EngineState, Hint, ServerMessage } from '@lts/protocol';
 
 import { durationMsOf, loudnessOf } from '@/domain/audio/pcm';
 import { Connection, type Outcome } from '@/domain/live/Connection';
@@ -30,6 +30,13 @@ const REFUSALS: Partial<Record<Outcome, Halt | 'noBalance'>> = {
   unauthorized: 'refused',
   bad_request: 'refused',
 };
+
+/** What a stream's first message needs. */
+interface Opening {
+  backend: ReturnType<Services['backend']>;
+  token: string;
+  hints: Hint[];
+}
 
 export interface StretchEvents {
   onLoudness(loudness: number): void;
@@ -66,7 +73,10 @@ export class Stretch {
 
   /** Connects once `earlier` has delivered its last line, and resolves once this one has. */
   async run(earlier: Promise<void>): Promise<void> {
-    await Promise.race([this.ear.open(this.services.microphone), this.ended]);
+    const microphone = this.ear.open(this.services.microphone);
+    // Only the socket waits for the microphone, since billing starts with it.
+    let opening = this.prepare();
+    await Promise.race([microphone, this.ended]);
     if (!this.isEnded) {
       this.stopWatchingForeground = this.services.onLeftForeground(() =>
         this.events.onHalt('away'),
@@ -75,7 +85,7 @@ export class Stretch {
     await earlier;
     let reconnects = 0;
     while (!this.isEnded) {
-      const outcome = await this.connect().catch((): Outcome => 'dropped');
+      const outcome = await this.connect(opening).catch((): Outcome => 'dropped');
       if (this.isEnded) return;
       if (this.connection?.hasWorked) reconnects = 0;
       const waitMs = this.timing.backoffMs[reconnects++];
@@ -83,6 +93,7 @@ export class Stretch {
       if (halt) return this.events.onHalt(halt);
       this.events.onOutage();
       await this.waitAtMost(waitMs!, this.ended);
+      if (!this.isEnded) opening = this.prepare();
     }
   }
 
@@ -96,16 +107,26 @@ export class Stretch {
     this.markEnded();
   }
 
-  private async connect(): Promise<Outcome> {
+  /** Gives null if it fails. */
+  private prepare(): Promise<Opening | null> {
     const { services, plan } = this;
     const backend = services.backend();
-    this.connection = undefined;
-    const prepared = await this.waitAtMost(
-      MAX_PREPARING_MS,
-      Promise.all([backend.token(), readHints(services, plan.sourceLangs), this.askHealth()]),
+    return Promise.all([
+      backend.token(),
+      readHints(services, plan.sourceLangs),
+      this.askHealth(),
+    ]).then(
+      ([token, hints]) => ({ backend, token, hints }),
+      () => null,
     );
+  }
+
+  private async connect(opening: Promise<Opening | null>): Promise<Outcome> {
+    const { services, plan } = this;
+    this.connection = undefined;
+    const prepared = await this.waitAtMost(MAX_PREPARING_MS, opening);
     if (!prepared || this.isEnded) return 'dropped';
-    const [token, hints] = prepared;
+    const { backend, token, hints } = prepared;
     const { mode, sourceLangs } = plan;
     const connection = new Connection(
       (events) => services.openStreamSocket(backend.address, events),
