@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { checkAccessibility, onboard, openFromMenu } from './support/app';
+import { cardSheet } from './support/cards';
 import { queryDevice } from './support/deviceDatabase';
 import { expect, test } from './support/fixtures';
 import { linesWith, say, startListening, stopListening } from './support/listening';
@@ -247,6 +248,22 @@ test('the transcript follows new lines until the reader scrolls back or selects'
   server.engines.listener.say(numbered(31), numbered(32));
   await expect.poll(() => storedLines(page)).toHaveLength(33);
   expect(await line(30).boundingBox()).toEqual(heldAt);
+});
+
+test('a line that arrives in the middle of a tap does not take the bookmark from under it', async ({
+  page,
+  server,
+}) => {
+  await onboard(page);
+  await startListening(page);
+  server.engines.listener.say(...Array.from({ length: 10 }, () => DEADLINE));
+  const line = await say(page, server, MEETING);
+  await expect(line).toContainText(MEETING.translations.en);
+  await line.getByRole('button').hover();
+  await page.mouse.down();
+  await say(page, server, { lang: 'en', text: 'One more thing.' });
+  await page.mouse.up();
+  await expect(cardSheet(page)).toBeVisible();
 });
 
 test('a full server says so and is not tried again', async ({ page, server }) => {

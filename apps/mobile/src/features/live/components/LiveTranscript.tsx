@@ -9,6 +9,7 @@ import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { shadows } from '@/theme/shadows';
 
 import { useFollowing } from '../hooks/useFollowing';
+import { useRecentTouch } from '../hooks/useRecentTouch';
 import { useSelectionInView } from '../hooks/useSelectionInView';
 import { TranscriptLine } from './TranscriptLine';
 
@@ -25,15 +26,18 @@ export function LiveTranscript({ lines, children }: LiveTranscriptProps): ReactE
   const { live } = useCatalogue();
   const list = useRef<FlashListRef<LiveLine>>(null);
   const isSelecting = useIsSelecting();
+  // A tap is lost if a new line moves the list between the finger's landing and its lifting.
+  const { isTouched, touchProps } = useRecentTouch();
   // FlashList's own scrollToEnd waits a turn, and throws if the screen has closed by then.
   const scroller = useCallback(() => list.current?.getNativeScrollRef(), []);
-  const { isFollowing, follow, scrollProps } = useFollowing(scroller, isSelecting);
+  const { isFollowing, follow, scrollProps } = useFollowing(scroller, isSelecting || isTouched);
   return (
     <View
       role="region"
       aria-label={live.transcript}
       className="flex-1"
       onLayout={useSelectionInView(list)}
+      {...touchProps}
     >
       {lines.length === 0 ? (
         <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-4 p-4">

@@ -42,6 +42,11 @@ export function CardSheetHost({ children }: { children: ReactNode }): ReactEleme
   const [shown, setShown] = useState(opened);
   if (opened && opened !== shown) setShown(opened);
 
+  // Only a pull closes the sheet by itself. The end of the last card's slide may be reported after
+  // the next card has opened, and must not close that one.
+  const wasTouched = useRef(false);
+  const noteTouch = (): void => void (wasTouched.current = true);
+
   const path = usePathname();
   useEffect(closeCard, [path]);
   useEffect(() => {
@@ -50,6 +55,7 @@ export function CardSheetHost({ children }: { children: ReactNode }): ReactEleme
       const timer = setTimeout(() => setShown(null), SLIDE_MS);
       return () => clearTimeout(timer);
     }
+    wasTouched.current = false;
     Keyboard.dismiss();
     sheet.current?.expand();
   }, [opened]);
@@ -75,6 +81,7 @@ export function CardSheetHost({ children }: { children: ReactNode }): ReactEleme
         enablePanDownToClose
         animationConfigs={SLIDE}
         onClose={() => {
+          if (!wasTouched.current) return;
           closeCard();
           setShown(null);
         }}
@@ -86,7 +93,9 @@ export function CardSheetHost({ children }: { children: ReactNode }): ReactEleme
         backgroundComponent={null}
         backdropComponent={shown ? Backdrop : undefined}
       >
-        {shown && <CardSheet key={shown.cardId} {...shown} />}
+        <View className="flex-1" onTouchStart={noteTouch} onPointerDown={noteTouch}>
+          {shown && <CardSheet key={shown.cardId} {...shown} />}
+        </View>
       </BottomSheet>
     </>
   );
