@@ -30,11 +30,13 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const interfaceLang = useContext(InterfaceLangContext);
   const tag = lang && languageTags[lang];
+  // Japanese may break between any two characters, which looks careless in a title or a button.
+  const breaks = isBold ? 'web:[word-break:auto-phrase]' : '';
   return (
     <Text
       // iOS reads the first and a browser the second, to pick a voice.
       {...{ accessibilityLanguage: tag, lang: tag }}
-      className={`${textStyles[variant].size} ${tones[tone].text} ${className}`}
+      className={`${textStyles[variant].size} ${tones[tone].text} ${breaks} ${className}`}
       style={[fontOf(lang ?? interfaceLang, isBold), style]}
       {...rest}
     />

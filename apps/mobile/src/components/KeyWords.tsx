@@ -14,7 +14,7 @@ export function KeyWords({ text, wordLang }: { text: string; wordLang: Lang }): 
       {text.split(LISTED_WORD).map((part, index) =>
         // Each match adds its two groups to the parts, of which the word is the second.
         index % 3 === 2 ? (
-          <Text key={index} style={fontOf(wordLang, true)}>
+          <Text key={index} className="web:break-keep" style={fontOf(wordLang, true)}>
             {part}
           </Text>
         ) : (

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { Glyph } from '@/theme/icons';
 import { shadows } from '@/theme/shadows';
 import { type Tone, tones } from '@/theme/tones';
+import { useIsCramped } from '@/theme/useIsCramped';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -31,6 +32,7 @@ export function ListRow({
   badge,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Pressable
       role="button"
@@ -39,15 +41,17 @@ export function ListRow({
       className={`${PANEL_CLASSES} flex-row items-center active:opacity-70 ${isDisabled ? 'opacity-50' : ''}`}
       style={shadows.small}
     >
-      <View className={`h-11 w-11 items-center justify-center rounded-xl ${tones[tone].tint}`}>
-        <Icon name={icon} tone={tone} />
-      </View>
+      {!isCramped && (
+        <View className={`h-11 w-11 items-center justify-center rounded-xl ${tones[tone].tint}`}>
+          <Icon name={icon} tone={tone} />
+        </View>
+      )}
       <View className="min-w-0 flex-1">
         <AppText isBold lang={titleLang} numberOfLines={2}>
           {title}
         </AppText>
         {!!detail && (
-          <AppText variant="secondary" tone="muted" numberOfLines={3}>
+          <AppText variant="secondary" tone="muted">
             {detail}
           </AppText>
         )}

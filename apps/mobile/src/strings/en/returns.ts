@@ -2,7 +2,7 @@ import { counted } from './counted';
 
 export const returns = {
   cameBack: (...phrases: string[]) => `Came back: ${phrases.join(', ')}`,
-  times: (count: number) => (count === 1 ? 'Came back once' : `Came back ${count} times`),
+  times: (count: number) => `Came back ${['once', 'twice'][count - 1] ?? `${count} times`}`,
   after: (days: number) =>
     days > 0 ? `Came back after ${counted(days, 'day')}` : 'Came back the same day',
   history: 'Gold history',

@@ -29,7 +29,7 @@ export const cards: Strings['cards'] = {
   wordByWordShort: '逐词 · ',
   typeTranslation: '输入翻译',
   sceneOf: (phrase) => `“${phrase}”的场景插图`,
-  momentPattern: 'y年M月d日 EEE HH:mm',
+  momentPattern: 'y年M月d日 EEE p',
   openSession: '在对话中查看这句话',
 
   explanation: '讲解',

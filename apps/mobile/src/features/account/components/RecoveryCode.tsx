@@ -7,6 +7,7 @@ import { Panel } from '@/components/Panel';
 import { useAction } from '@/features/shell/hooks/useAction';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { showNotice, showProblem } from '@/features/shell/services/toasts';
+import { useIsCramped } from '@/theme/useIsCramped';
 
 /** Four of its eight groups, with the dash that follows them. */
 const HALF_LENGTH = 20;
@@ -19,7 +20,14 @@ export function RecoveryCode({ code }: { code: string }): ReactElement {
   });
   return (
     <Panel>
-      <AppText selectable variant="header" lang="en" testID="recovery-code" className="text-center">
+      <AppText
+        selectable
+        isBold
+        variant={useIsCramped() ? 'secondary' : 'header'}
+        lang="en"
+        testID="recovery-code"
+        className="text-center"
+      >
         {`${code.slice(0, HALF_LENGTH - 1)}\n${code.slice(HALF_LENGTH)}`}
       </AppText>
       <Button isCompact tone="primary" icon="copy" label={account.copy} onPress={copy.run} />

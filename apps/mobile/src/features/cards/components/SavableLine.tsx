@@ -12,7 +12,12 @@ import { queryKeys } from '@/features/shell/services/queryKeys';
 
 import { useSavePhrase } from '../hooks/useSavePhrase';
 import { select, useSelectedSpan } from '../hooks/useSelection';
+import { openCard } from '../services/cardSheet';
 import { LineWord } from './LineWord';
+
+interface SavableLineProps {
+  segment: Segment;
+}
 
 /** Every line of a Session shares the one query. */
 function useIsSaved({ id, sessionId, suggested }: Segment): boolean {
@@ -42,12 +47,16 @@ function activatedBy(onActivate: () => void): ViewProps {
   };
 }
 
+/** Of what is drawn here, only gold changes once a line is final. Its translation changes often. */
+function looksTheSame(
+  { segment: before }: SavableLineProps,
+  { segment: after }: SavableLineProps,
+): boolean {
+  return before.id === after.id && before.gold === after.gold;
+}
+
 /** A final line's words, to select from, and the button that saves its suggested phrase. */
-export const SavableLine = memo(function SavableLine({
-  segment,
-}: {
-  segment: Segment;
-}): ReactElement {
+export const SavableLine = memo(function SavableLine({ segment }: SavableLineProps): ReactElement {
   const { cards, returns } = useCatalogue();
   const save = useSavePhrase();
   const selected = useSelectedSpan(segment.id);
@@ -56,7 +65,10 @@ export const SavableLine = memo(function SavableLine({
   const textOf = ({ start, end }: Span): string => segment.text.slice(start, end);
   const span = selected ?? segment.suggested;
   const returned = drawnSpans(segment.gold).map((gold) => returns.cameBack(textOf(gold)));
-  const showsSaved = isSaved && !selected;
+  const goldCardId = segment.gold.find(
+    ({ start, end }) => start === span.start && end === span.end,
+  )?.cardId;
+  const showsSaved = (isSaved || !!goldCardId) && !selected;
 
   return (
     <View className="flex-row items-start gap-2">
@@ -79,8 +91,8 @@ export const SavableLine = memo(function SavableLine({
         icon={showsSaved ? 'chosen' : 'save'}
         tone={showsSaved ? 'success' : 'primary'}
         label={(showsSaved ? cards.openSaved : cards.savePhrase)(textOf(span))}
-        onPress={() => save({ segment, span })}
+        onPress={() => (goldCardId && !selected ? openCard(goldCardId) : save({ segment, span }))}
       />
     </View>
   );
-});
+}, looksTheSame);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useIsSelecting } from '@/features/cards/hooks/useSelection';
+import { useIsCramped } from '@/theme/useIsCramped';
 
 import { useLiveControls } from '../hooks/useLiveControls';
 import type { LiveSession } from '../services/LiveSession';
@@ -12,6 +13,7 @@ import { NotRecordedMark } from './NotRecordedMark';
 /** Gives its place to the selection bar, so that the transcript above need not move. */
 export function ListenDock({ session }: { session: LiveSession }): ReactElement | null {
   const { isPaused, toggle, stop } = useLiveControls(session);
+  const look = { className: 'flex-1', ...(useIsCramped() && { icon: undefined }) };
   if (useIsSelecting()) return null;
   return (
     <View className="gap-3 border-t border-border bg-surface p-4">
@@ -20,8 +22,8 @@ export function ListenDock({ session }: { session: LiveSession }): ReactElement 
         <NotRecordedMark />
       </View>
       <View className="flex-row gap-3">
-        <Button {...toggle} tone={isPaused ? undefined : 'primary'} className="flex-1" />
-        <Button {...stop} tone="danger" className="flex-1" />
+        <Button {...toggle} {...look} tone={isPaused ? undefined : 'primary'} />
+        <Button {...stop} {...look} tone="danger" />
       </View>
     </View>
   );

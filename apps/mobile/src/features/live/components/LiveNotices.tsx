@@ -26,7 +26,7 @@ export function LiveNotices({ session, halt }: LiveNoticesProps): ReactElement |
   return (
     <ScrollView tabIndex={0} className="shrink grow-0" contentContainerClassName="gap-2 px-4 py-2">
       {halt && <HaltNotice halt={halt} />}
-      <OfflineBanner />
+      {halt !== 'connectionLost' && <OfflineBanner />}
       {lowTime && (
         <Banner icon="balance" tone={LOW_TIME_TONES[lowTime]} text={live.lowTime[lowTime]} />
       )}

@@ -44,7 +44,7 @@ export function LiveStatus({ session }: { session: LiveSession }): ReactElement 
         role="status"
         variant="secondary"
         tone={isListening ? 'primary' : status === 'reconnecting' ? 'warning' : 'muted'}
-        className="shrink"
+        className="min-w-0 shrink"
       >
         {live.status[status]}
       </AppText>

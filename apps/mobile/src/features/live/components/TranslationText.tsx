@@ -8,8 +8,9 @@ import type { TextVariant } from '@/theme/typography';
 
 const GAP = '\u2002';
 
+/** Joins words, and characters too, since Japanese and Chinese may break between any two. */
 function unbroken(label: string): string {
-  return label.replaceAll(' ', '\u00a0');
+  return label.replaceAll(' ', '\u00a0').replace(/(?<=.)(?=\p{Script=Han})/gu, '\u2060');
 }
 
 interface TranslationTextProps {

@@ -13,7 +13,7 @@ import { useStartOfWeek } from '@/features/shell/hooks/useStartOfWeek';
 import type { GoldMonth } from '../services/readGoldMonth';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const CELL = 'min-h-12 flex-1 p-0.5';
+const CELL = 'min-h-11 flex-1 p-0.5';
 const FACE = 'flex-1 items-center justify-center overflow-hidden rounded-xl border-2';
 
 interface MonthGridProps {

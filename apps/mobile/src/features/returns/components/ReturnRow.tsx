@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { GoldFill } from '@/components/GoldMark';
 import { Icon } from '@/components/Icon';
 import { PANEL_CLASSES } from '@/components/Panel';
 import type { ReturnOfPhrase } from '@/domain/ports/historyTables';
 import { openCard } from '@/features/cards/services/cardSheet';
 import { shadows } from '@/theme/shadows';
-import { GoldFill } from '@/components/GoldMark';
+import { useIsCramped } from '@/theme/useIsCramped';
 
 import { HeardLine } from './HeardLine';
 
@@ -18,6 +19,7 @@ interface ReturnRowProps {
 }
 
 export function ReturnRow({ heard, when }: ReturnRowProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Pressable
       role="button"
@@ -25,7 +27,9 @@ export function ReturnRow({ heard, when }: ReturnRowProps): ReactElement {
       className={`${PANEL_CLASSES} flex-row items-center active:opacity-70`}
       style={shadows.small}
     >
-      <View className="h-11 w-11 items-center justify-center overflow-hidden rounded-xl">
+      <View
+        className={`items-center justify-center overflow-hidden rounded-xl ${isCramped ? 'h-8 w-8' : 'h-11 w-11'}`}
+      >
         <GoldFill />
         <Icon name="gold" tone="gold" />
       </View>
@@ -38,7 +42,7 @@ export function ReturnRow({ heard, when }: ReturnRowProps): ReactElement {
           {when}
         </AppText>
       </View>
-      <Icon name="forward" tone="muted" />
+      {!isCramped && <Icon name="forward" tone="muted" />}
     </Pressable>
   );
 }

@@ -18,23 +18,16 @@ import { queryKeys } from '@/features/shell/services/queryKeys';
 
 import { MonthGrid } from '../components/MonthGrid';
 import { ReturnRow } from '../components/ReturnRow';
-import { type GoldMonth, readGoldMonth } from '../services/readGoldMonth';
+import { readGoldMonth } from '../services/readGoldMonth';
 
-function MonthSummary({ counts, openDay }: GoldMonth): ReactElement {
+function OpenDay({ day }: { day: Day | null }): ReactElement {
   const { calendar } = useCatalogue().returns;
   const formatDate = useDateFormat();
-  if (!openDay) return <MessagePanel title={calendar.empty} detail={calendar.emptyDetail} />;
-  const perDay = Object.values(counts);
-  const total = perDay.reduce((sum, count) => sum + count);
+  if (!day) return <MessagePanel title={calendar.empty} detail={calendar.emptyDetail} />;
   return (
-    <>
-      <AppText variant="secondary" tone="muted" className="text-center">
-        {calendar.summary(total, perDay.length)}
-      </AppText>
-      <AppText variant="section" role="heading" aria-level={2} className="pt-3">
-        {formatDate(dateOfDay(openDay), calendar.dayPattern)}
-      </AppText>
-    </>
+    <AppText variant="header" role="heading" aria-level={2}>
+      {formatDate(dateOfDay(day), calendar.dayPattern)}
+    </AppText>
   );
 }
 
@@ -52,6 +45,8 @@ export function GoldDaysScreen(): ReactElement {
     (tables) => readGoldMonth(tables, firstDay, chosenDay),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
+  const perDay = Object.values(query.data?.counts ?? {});
+  const total = perDay.reduce((sum, count) => sum + count, 0);
   return (
     <Page isFixed title={common.screens.goldDays}>
       <FlashList
@@ -67,6 +62,7 @@ export function GoldDaysScreen(): ReactElement {
           <View className="gap-3 px-4 pb-3 pt-2">
             <PeriodStepper
               title={formatDate(first, returns.calendar.monthPattern)}
+              detail={total > 0 ? returns.calendar.summary(total, perDay.length) : undefined}
               labels={returns.calendar}
               stepsBack={monthsBack}
               onChange={setMonthsBack}
@@ -75,7 +71,7 @@ export function GoldDaysScreen(): ReactElement {
               {(month) => (
                 <>
                   <MonthGrid month={month} today={today} onChoose={setChosenDay} />
-                  <MonthSummary {...month} />
+                  <OpenDay day={month.openDay} />
                 </>
               )}
             </Loaded>

@@ -11,17 +11,16 @@ import { SayButton } from '@/features/cards/components/SayButton';
 import { SceneImage } from '@/features/cards/components/SceneImage';
 import { SourceLine } from '@/features/cards/components/SourceLine';
 import { openCard } from '@/features/cards/services/cardSheet';
+import { ReturnsBadge } from '@/features/returns/components/ReturnsBadge';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 
 export function FrontFace({ card }: { card: Card }): ReactElement {
-  const { returns, review } = useCatalogue();
+  const { review } = useCatalogue();
   return (
     <>
       <View className="flex-row flex-wrap justify-center gap-2">
         <Badge label={review.states[card.state]} />
-        {card.returnCount > 0 && (
-          <Badge tone="gold" icon="gold" label={returns.times(card.returnCount)} />
-        )}
+        <ReturnsBadge count={card.returnCount} />
       </View>
       <RubyText isCentred card={{ ...card, ruby: [] }} />
       {card.sourceSnippet !== card.phrase && (

@@ -9,6 +9,7 @@ import { type Grade, GRADES } from '@/domain/review/schedule';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { useServices } from '@/features/shell/hooks/useServices';
 import { tones } from '@/theme/tones';
+import { useIsCramped } from '@/theme/useIsCramped';
 
 import { formatInterval } from '../services/formatInterval';
 
@@ -21,6 +22,7 @@ interface GradeButtonsProps {
 
 export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactElement {
   const strings = useCatalogue();
+  const isCramped = useIsCramped();
   const moment = momentAt(useServices().now());
 
   function previewOf(grade: Grade): string {
@@ -43,7 +45,13 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactElement
             onPress={() => onGrade(grade)}
             className={`min-h-14 flex-1 items-center justify-center rounded-xl border py-1 active:opacity-70 ${tones[tone].tint} ${tones[tone].border}`}
           >
-            <AppText isBold tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              isBold
+              variant={isCramped ? 'secondary' : 'body'}
+              tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {name}
             </AppText>
             <AppText variant="caption" tone={tone} className="text-center">

@@ -36,9 +36,13 @@ function SessionBody({ session, lineCount, marked }: SessionBodyProps): ReactEle
   const close = (): void => setDialog(null);
   const header = (
     <View className="gap-3 px-4 pb-2">
-      <AppText variant="secondary" tone="muted">
-        {useSessionFacts(session).join(' · ')}
-      </AppText>
+      <View className="flex-row flex-wrap gap-x-3">
+        {useSessionFacts(session).map((fact) => (
+          <AppText key={fact} variant="secondary" tone="muted">
+            {fact}
+          </AppText>
+        ))}
+      </View>
       <ShareLinks sessionId={session.id} />
     </View>
   );

@@ -40,7 +40,7 @@ export function MenuDrawer({ onClose }: { onClose: () => void }): ReactElement {
       <View className="flex-1 items-end">
         <Scrim onPress={onClose} />
         <View
-          className="w-72 flex-1 bg-background"
+          className="w-72 max-w-[90%] flex-1 bg-background"
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >
           <View className="flex-row items-center justify-between px-4 py-2">

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { HeaderTitle } from '@/components/HeaderTitle';
 import { RoundButton } from '@/components/RoundButton';
 
 import { useCatalogue } from '../hooks/useCatalogue';
@@ -35,15 +35,7 @@ export function Page({
     <Frame>
       <View className="flex-row items-center gap-3 px-4 py-2">
         {isHome ? <Logo /> : <RoundButton icon="back" label={common.back} onPress={onBack} />}
-        <AppText
-          variant="header"
-          role="heading"
-          aria-level={1}
-          numberOfLines={2}
-          className="flex-1"
-        >
-          {title}
-        </AppText>
+        <HeaderTitle>{title}</HeaderTitle>
         {trailing ?? (
           <RoundButton icon="menu" label={common.menu} onPress={() => setMenuOpen(true)} />
         )}

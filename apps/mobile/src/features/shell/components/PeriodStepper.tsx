@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RoundButton } from '@/components/RoundButton';
+import { useIsCramped } from '@/theme/useIsCramped';
 
 interface PeriodStepperProps {
   title: string;
+  detail?: string;
   labels: { previous: string; next: string };
   /** How many weeks or months before this one. */
   stepsBack: number;
@@ -13,18 +15,20 @@ interface PeriodStepperProps {
 }
 
 export function PeriodStepper(props: PeriodStepperProps): ReactElement {
-  const { title, labels, stepsBack, onChange } = props;
+  const { title, detail, labels, stepsBack, onChange } = props;
+  const isCramped = useIsCramped();
   return (
     <View className="flex-row items-center gap-2">
-      <AppText
-        variant="section"
-        role="heading"
-        aria-level={2}
-        aria-live="polite"
-        className="flex-1"
-      >
-        {title}
-      </AppText>
+      <View aria-live="polite" className="min-h-12 flex-1 justify-center">
+        <AppText variant={isCramped ? 'body' : 'section'} isBold role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="secondary" tone="muted">
+            {detail}
+          </AppText>
+        )}
+      </View>
       <RoundButton icon="back" label={labels.previous} onPress={() => onChange(stepsBack + 1)} />
       <RoundButton
         icon="forward"

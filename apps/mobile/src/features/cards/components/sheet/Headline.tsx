@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import type { Card } from '@/domain/cards/card';
+import { ReturnsBadge } from '@/features/returns/components/ReturnsBadge';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 
 import { useCardRequest } from '../../hooks/useCardQueue';
@@ -34,6 +35,7 @@ export function Headline({ card }: { card: Card }): ReactElement {
       <View className="min-h-11 justify-center">
         <CardTranslation card={card} />
       </View>
+      <ReturnsBadge count={card.returnCount} />
       {lacksTranslation && (
         <Button
           isCompact

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { HeaderTitle } from '@/components/HeaderTitle';
 import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import type { Card, TypedField } from '@/domain/cards/card';
@@ -34,16 +34,9 @@ export function SheetHeader({ card, occasion, isScrolled }: SheetHeaderProps): R
       <View className="mt-2 h-1 w-10 self-center rounded-full bg-border" />
       <View className="flex-row items-center gap-2 px-4">
         {occasion !== 'opened' && !named && <Icon name="chosen" tone="success" />}
-        <AppText
-          variant="header"
-          role="heading"
-          aria-level={1}
-          lang={named?.lang}
-          numberOfLines={named ? 1 : 2}
-          className="flex-1"
-        >
+        <HeaderTitle lang={named?.lang} numberOfLines={named ? 1 : 2}>
           {named?.phrase ?? cards.titles[occasion]}
-        </AppText>
+        </HeaderTitle>
         <RoundButton icon="edit" label={cards.edit} onPress={() => setEditing(true)} />
         <RoundButton icon="close" label={common.close} onPress={closeCard} />
       </View>
