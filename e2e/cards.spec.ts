@@ -139,6 +139,29 @@ test('one tap makes a whole card, and a second opens the same one', async ({ pag
   await expect(sheet).toBeHidden();
 });
 
+test('a card that is opened just as the last one has slid away stays open', async ({
+  page,
+  server,
+}) => {
+  await openPastSession(page, server);
+  await button(page, cards.savePhrase('根回し')).click();
+  const close = button(cardSheet(page), common.close);
+  const bookmark = await linesWith(page, LINE).locator('button').elementHandle();
+  // Around the end of the slide. The page waits, since a driver's own taps take longer than that.
+  for (let waitMs = 220; waitMs <= 250; waitMs += 2) {
+    await close.hover();
+    await close.evaluate(
+      async (closeButton: HTMLElement, [opener, ms]) => {
+        closeButton.click();
+        await new Promise((resolve) => setTimeout(resolve, ms));
+        (opener as HTMLElement).click();
+      },
+      [bookmark, waitMs] as const,
+    );
+    await expect(cardSheet(page).getByText(cards.titles.alreadySaved)).toBeInViewport();
+  }
+});
+
 test('a selection that is too long says so and cannot be saved', async ({ page, server }) => {
   await startListening(page);
   const text = `First ${'and then some more '.repeat(5)}last`;
@@ -161,6 +184,7 @@ test('acceptance 9: at the limit Generate opens the membership prompt and sends 
   await expect(sheet.getByText(cards.explanationsLeft(1, 3))).toBeVisible();
   await button(sheet, cards.generate).click();
   await expect(sheet.getByText(SCRIPTED_USAGE.en)).toBeVisible();
+  await checkAccessibility(page);
   await closeSheet(page);
 
   sheet = await openFromDeck(page, '納期');
@@ -231,6 +255,7 @@ test('the AI part follows the explainer through its states', async ({ page, serv
   explainer.nextAnswers.push({ example: '関係のない文です。' }, { example: '関係のない文です。' });
   explainer.currentState = 'ready';
   await expect(sheet.getByText(cards.partFailed(cards.partNames.explanation))).toBeVisible();
+  await checkAccessibility(page);
   await button(sheet, common.retry).click();
   await expect(sheet.getByText(SCRIPTED_USAGE.en)).toBeVisible();
 });
@@ -256,6 +281,7 @@ test('the user corrects a card, and typed text is never lost without a question'
   await checkAccessibility(page);
   await form.getByLabel(cards.fields.phrase).fill('根回し');
   await page.keyboard.press('Escape');
+  await checkAccessibility(page);
   await button(page, cards.keepEditing).click();
   await button(form, common.save).click();
 
@@ -279,6 +305,7 @@ test('the note is reached by keys alone, and stays in view above a keyboard', as
   const field = page.getByRole('textbox', { name: cards.fields.note });
   await field.fill('<b>Heard on Monday</b>');
   await expect(field).toBeInViewport({ ratio: 1 });
+  await checkAccessibility(page);
   await button(page, common.save).click();
   await expect(button(sheet, '<b>Heard on Monday</b>')).toBeVisible();
 });
@@ -291,9 +318,11 @@ test('a card is reset, and then deleted', async ({ page }) => {
     difficulty: 5,
   });
   await button(sheet, cards.reset.label).click();
+  await checkAccessibility(page);
   await button(page, cards.reset.confirm).click();
   await expect(sheet.getByRole('group', { name: 'State: New' })).toBeVisible();
   await button(sheet, cards.delete.label).click();
+  await checkAccessibility(page);
   await button(page, cards.delete.confirm).click();
   await expect(sheet).toBeHidden();
   await expect(page.getByTestId('deck-entry')).toHaveText([/納期/]);

@@ -61,6 +61,7 @@ test('the Deck filters by state, and searches whatever the width, case or kana',
     await expect(entries).toHaveText([found]);
   }
   await page.getByRole('radio', { name: 'Settled 0' }).click();
+  await checkAccessibility(page);
   await page.getByRole('button', { name: deck.showAll }).click();
   await page.getByRole('radio', { name: 'Learning 1' }).click();
   await expect(entries).toHaveText([/サーバー/]);
@@ -102,7 +103,7 @@ test('an exported deck comes back whole on an empty device, once', async ({
   const anki = await readFile(await (await exportFile(page, deck.exportAnki)).path(), 'utf8');
   expect(anki).toContain(`\n${phrase}\t`);
 
-  const other = await browser.newPage({ baseURL: server.url });
+  const other = await (await browser.newContext({ baseURL: server.url })).newPage();
   await onboard(other);
   await other.goto('/settings');
   const bytes = await readFile(path);
@@ -114,6 +115,7 @@ test('an exported deck comes back whole on an empty device, once', async ({
   ] as const) {
     await chooseDeckFile(other, { name: 'deck.ltsdeck', mimeType: 'text/plain', buffer });
     await expect(other.getByText(message)).toBeVisible();
+    await checkAccessibility(other);
     await other.getByRole('button', { name: common.close }).click();
   }
   expect(await wholeDeck(other)).toEqual(await wholeDeck(page));
@@ -122,5 +124,5 @@ test('an exported deck comes back whole on an empty device, once', async ({
   const imported = await openFromDeck(other, phrase);
   await expect(imported.getByRole('img', { name: cards.sceneOf(phrase) })).toBeAttached();
   expect(server.requestsTo('POST /image')).toHaveLength(1);
-  await other.close();
+  await other.context().close();
 });

@@ -107,16 +107,24 @@ test('an account is left, recovered with its code, and deleted', async ({ page }
   await page.goto('/account');
   await expectSignedIn(page);
   await checkAccessibility(page);
+  await button(page, account.showCode).click();
+  await checkAccessibility(page);
+  await button(page, account.newCode).click();
+  await checkAccessibility(page);
+  await page.keyboard.press('Escape');
   await button(page, account.signOut).click();
+  await checkAccessibility(page);
   await page.getByRole('dialog').getByRole('button', { name: account.signOut }).click();
   await signIn(page, 'not the password');
   await expect(page.getByText(account.refused.password)).toBeVisible();
+  await checkAccessibility(page);
 
   await page.getByRole('radio', { name: account.ways.recover.name }).click();
   await page.getByLabel(account.fields.newPassword).fill(`${TEST_PASSWORD}!`);
   await page.getByLabel(account.fields.code).fill('0'.repeat(32));
   await button(page, account.ways.recover.submit).click();
   await expect(page.getByText(account.refused.code)).toBeVisible();
+  await checkAccessibility(page);
   await page.getByLabel(account.fields.code).fill(code.toLowerCase().replace(/\W/g, ' '));
   await button(page, account.ways.recover.submit).click();
   await expectSignedIn(page);
@@ -125,6 +133,7 @@ test('an account is left, recovered with its code, and deleted', async ({ page }
 
   await page.goto('/account');
   await button(page, account.delete).click();
+  await checkAccessibility(page);
   await page.getByLabel(account.fields.password).fill(`${TEST_PASSWORD}!`);
   await page.getByRole('dialog').getByRole('button', { name: account.delete }).click();
   await expect(page.getByText(account.deleted)).toBeVisible();
@@ -139,6 +148,7 @@ test.describe('on a server without test purchases', () => {
     await onboard(page);
     await openFromMenu(page, 'purchase');
     await expect(page.getByText(purchase.notSetUp)).toBeVisible();
+    await checkAccessibility(page);
     await expect(buyHour(page)).toBeDisabled();
   });
 });

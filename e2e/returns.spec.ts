@@ -38,6 +38,7 @@ test('acceptance 5: a studied phrase turns gold in a new Session, and is counted
     page.getByRole('alert').getByText('Came back: 根回し').click(),
   ]);
   await expect(cardSheet(page).getByText('Came back after 12 days')).toBeVisible();
+  await expect(cardSheet(page).getByText('Came back once')).toBeVisible();
   await closeSheet(page);
   await expect(line.getByTestId('gold-mark')).toHaveText(['根回し']);
   expect(await countsOn(page)).toEqual([{ returnCount: 1, events: 1 }]);
@@ -89,10 +90,12 @@ test('a phrase is saved, reviewed and heard again, and "That wasn’t it" takes 
 
   await startListening(page);
   const gold = (await say(page, server, spoken)).getByTestId('gold-mark');
+  await expect(page.getByRole('button', { name: cards.openSaved('deadline') })).toBeVisible();
   await gold.click();
   await expect(cardSheet(page).getByText('Came back the same day')).toBeVisible();
   await expect(cardSheet(page).getByText('1 return (2 needed)')).toBeVisible();
   await cardSheet(page).getByRole('button', { name: returns.notIt }).click();
+  await checkAccessibility(page);
   await page.getByRole('button', { name: returns.remove }).click();
   await expect(cardSheet(page).getByText(returns.waiting)).toBeVisible();
   await closeSheet(page);

@@ -170,5 +170,6 @@ for (const blanks of [false, true]) {
     ]);
     await page.goto(`/sessions/${sessionId}`);
     await expect(page.getByText('This conversation is not on this device')).toBeVisible();
+    await checkAccessibility(page);
   });
 }

@@ -23,6 +23,14 @@ test('the interface follows the native language, and Settings names the version 
   await checkAccessibility(page);
 });
 
+test('Settings leads to what the app keeps and sends', async ({ page }) => {
+  await onboard(page);
+  await openFromMenu(page, 'settings');
+  await page.getByRole('button', { name: common.screens.privacy }).click();
+  await expect(page.getByRole('heading', { name: common.screens.privacy, level: 1 })).toBeVisible();
+  await checkAccessibility(page);
+});
+
 test('another server is taken only once it answers, and gets neither the token nor the id of the first', async ({
   page,
   server,

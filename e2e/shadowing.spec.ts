@@ -59,6 +59,7 @@ test('a non-member gets the membership prompt, and no voice is asked for', async
 }) => {
   await openAt(page);
   await expect(page.getByText(membership.reasons.shadowing)).toBeVisible();
+  await checkAccessibility(page);
   await button(page, membership.see).click();
   await expect(page.getByRole('heading', { name: common.screens.purchase })).toBeVisible();
   expect(server.requestsTo('POST /speak')).toEqual([]);
@@ -72,6 +73,7 @@ test('a voice that fails can be retried, and a refusal shows the prompt', async 
   server.faults.set('POST /speak', { status: 503 });
   await openAt(page);
   await expect(page.getByText(shadowing.voiceFailed)).toBeVisible();
+  await checkAccessibility(page);
   server.faults.clear();
   await button(page, common.retry).click();
   await button(page, shadowing.play).click();

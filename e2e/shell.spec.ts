@@ -47,6 +47,7 @@ test('a second tab says why it cannot open the deck, and opens it once the first
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText(common.openElsewhere)).toBeVisible();
+  await checkAccessibility(second);
   await page.close();
   await second.getByRole('button', { name: common.retry }).click();
   await expect(second.getByText('60:00')).toBeVisible();
@@ -57,6 +58,7 @@ test('an unknown address says so and leads Home', async ({ page }) => {
   await onboard(page);
   await page.goto('/nowhere');
   await expect(page.getByText(common.notFound)).toBeVisible();
-  await page.getByRole('button', { name: common.back }).click();
+  await checkAccessibility(page);
+  await page.getByRole('button', { name: common.screens.home }).click();
   await expect(page.getByText('60:00')).toBeVisible();
 });

@@ -57,6 +57,7 @@ test('a deck reaches a second device that has the recovery code', async ({
   await tablet.getByRole('textbox', { name: account.fields.code }).fill('A'.repeat(32));
   await tablet.getByRole('button', { name: sync.turnOn }).click();
   await expect(tablet.getByText(account.refused.code)).toBeVisible();
+  await checkAccessibility(tablet);
   await tablet.getByRole('textbox', { name: account.fields.code }).fill(code);
   await tablet.getByRole('button', { name: sync.turnOn }).click();
   await expect(tablet.getByText(sync.skipped(1))).toBeVisible();

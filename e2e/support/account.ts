@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { catalogues, type Strings } from '@/strings';
 
 import { TEST_PASSWORD } from '../fake-server/TestClient';
+import { checkAccessibility } from './app';
 
 export const EMAIL = 'learner@example.com';
 
@@ -12,6 +13,7 @@ export async function createAccount(page: Page, { account }: Strings = catalogue
   await page.getByLabel(account.fields.newPassword).fill(TEST_PASSWORD);
   await page.getByRole('button', { name: account.ways.register.submit }).click();
   const code = await page.getByTestId('recovery-code').innerText();
+  await checkAccessibility(page);
   await page.getByRole('button', { name: account.codeKept }).click();
   return code;
 }
