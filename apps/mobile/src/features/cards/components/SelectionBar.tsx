@@ -9,6 +9,7 @@ import { type Direction, type Edge, moveEdge } from '@/domain/cards/selection';
 import { selectableWords } from '@/domain/cards/words';
 import { useCatalogue } from '@/features/shell/hooks/useCatalogue';
 import { shadows } from '@/theme/shadows';
+import { useIsCramped } from '@/theme/useIsCramped';
 
 import { useSavePhrase } from '../hooks/useSavePhrase';
 import { clearSelection, select, type Selection, useSelection } from '../hooks/useSelection';
@@ -33,13 +34,7 @@ function EdgeStepper({ segment, span, edge }: Selection & { edge: Edge }): React
   return (
     <View className="grow flex-row items-center rounded-full bg-border">
       {arrow('back', edge === 'start' ? 'widen' : 'narrow')}
-      <AppText
-        aria-hidden
-        isBold
-        variant="caption"
-
-        className="min-w-11 grow px-1 text-center"
-      >
+      <AppText aria-hidden isBold variant="caption" className="grow text-center">
         {cards.edges[edge].name}
       </AppText>
       {arrow('forward', edge === 'start' ? 'narrow' : 'widen')}
@@ -52,6 +47,7 @@ export function SelectionBar(): ReactElement | null {
   const { cards, common } = useCatalogue();
   const { selection } = useSelection();
   const save = useSavePhrase();
+  const isCramped = useIsCramped();
   useEffect(() => clearSelection, []);
   if (!selection) return null;
 
@@ -65,7 +61,7 @@ export function SelectionBar(): ReactElement | null {
       className="gap-2 rounded-t-2xl border-x border-t border-border bg-background px-4 py-3"
       style={shadows.large}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <View className={`flex-row flex-wrap ${isCramped ? '-mx-3 gap-1' : 'gap-2'}`}>
         <EdgeStepper {...selection} edge="start" />
         <EdgeStepper {...selection} edge="end" />
       </View>

@@ -73,7 +73,7 @@ export function DeckScreen(): ReactElement {
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 px-4 py-3"
+          contentContainerClassName="gap-1 px-4 py-3"
         >
           {FILTERS.map((name) => (
             <Chip

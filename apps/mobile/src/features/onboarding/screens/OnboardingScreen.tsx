@@ -56,7 +56,7 @@ export function OnboardingScreen(): ReactElement {
         {asksForServer && <ServerAddressForm />}
         <Banner tone="secondary" icon="privacy" text={onboarding.microphone} />
       </ScrollView>
-      <View className="gap-2 p-4 pt-2">
+      <View className="gap-2 border-t border-border p-4 pt-3">
         <Button label={onboarding.begin} isBusy={finish.isRunning} onPress={finish.run} />
         <AppText variant="caption" tone="muted" className="text-center">
           {onboarding.freeHour}

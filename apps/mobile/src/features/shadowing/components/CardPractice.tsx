@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { MessagePanel } from '@/components/MessagePanel';
-import { Skeleton } from '@/components/Skeleton';
 import type { Card } from '@/domain/cards/card';
 import { BackendError } from '@/domain/ports/backend';
 import { MembershipPanel } from '@/features/purchase/components/MembersOnly';
@@ -28,7 +28,8 @@ export function CardPractice({ card }: { card: Card }): ReactElement {
     staleTime: Infinity,
   });
   if (data) return <PracticePanel cardId={card.id} reference={data} />;
-  if (!error || isFetching) return <Skeleton label={shadowing.preparing} />;
+  if (!error || isFetching)
+    return <Banner tone="primary" icon="waiting" text={shadowing.preparing} />;
 
   const status = error instanceof BackendError ? error.status : undefined;
   if (status === NOT_A_MEMBER_STATUS) return <MembershipPanel reason="shadowing" />;
