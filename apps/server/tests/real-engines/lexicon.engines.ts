@@ -62,6 +62,8 @@ describe('tokens', () => {
       ['zh', '他昨天又[放鸽子]了。'],
       ['en', "Let's [touch base] on Friday."],
       ['en', 'She [brought up] the budget again.'],
+      ['en', 'Then we just make a [prototype].'],
+      ['zh', '《一举两得》的[票房]很高。'],
     ];
     for (const [lang, marked] of rows) {
       const { snippet, phrase } = inLine(marked, lang);
@@ -138,6 +140,12 @@ describe('notes', () => {
       ['ja', 'zh', 'この店は値段が[高い]。', /贵/],
       ['ja', 'en', '[なかなか]眠れない。', /easily/],
       ['ja', 'en', '[なかなか]おいしい。', /quite/],
+      ['ja', 'en', '明日は雨かも[しれ]ない。', /^かもしれない: possibility/],
+      ['en', 'zh', 'It will [get] bigger.', /^变得/],
+      ['en', 'zh', 'Did you [get] a prize?', /^得到/],
+      ['en', 'zh', "I can't [make] it today.", /^make it: /],
+      ['en', 'zh', 'Please [make] it bigger.', /^让/],
+      ['zh', 'en', '她二十[多]岁了。', /more than/],
     ];
     for (const [lang, nativeLang, marked, sense] of rows) {
       assert.match((await explain(marked, lang, nativeLang)).notes.sense, sense, marked);
@@ -154,6 +162,35 @@ describe('notes', () => {
       ['間に合い', 'ませんでした'],
     );
     assert.deepEqual(notes.tone, ['礼貌']);
+  });
+
+  test('a phrase is taken apart only where its pieces explain it', async () => {
+    const rows: [Lang, string, string[]][] = [
+      ['ja', '映画館', ['映画', '館']],
+      ['ja', '身につく', ['身につく']],
+      ['en', 'touch screen', ['touch', 'screen']],
+      ['en', 'of course', ['of course']],
+    ];
+    for (const [lang, phrase, pieces] of rows) {
+      const { notes } = await explain(phrase, lang, 'zh');
+      assert.deepEqual(
+        notes.pieces.map(({ text }) => text),
+        pieces,
+      );
+    }
+  });
+
+  test('a negative says what it denies', async () => {
+    assert.match((await explain('食べたことがない', 'ja', 'zh')).text, /^从没吃过/);
+    assert.match((await explain('被害はない', 'ja', 'zh')).text, /^没有/);
+  });
+
+  test('a long text is read to its end, and lets a later call go first', async () => {
+    const text = `${'The cat sleeps here. '.repeat(90)}We sold 47 tickets.`;
+    const long = explain(text, 'en', 'zh');
+    const first = await Promise.race([long, lexicon.analyse('Hello', 'en')]);
+    assert.ok('suggested' in first);
+    assert.match((await long).text, /47/);
   });
 
   test('an idiom has a literal sense, and a plain word has none', async () => {

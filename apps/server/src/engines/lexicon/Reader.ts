@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { Lang, PhraseInLine, Span } from '@lts/protocol';
 
 import { isIdiom } from './dictionary/entry';
@@ -9,6 +11,8 @@ import { type Term, termsOf } from './terms';
 
 /** How much of a long line, on each side of a phrase, is read with it. */
 const CONTEXT_LENGTH = 120;
+/** A long text is read in stretches, which end with a sentence, or at least a clause, if they can. */
+const STRETCH = /.{1,200}(?:[。！？\n]|[.!?]\s|$)|.{1,200}[\s、，]|.{1,200}/gsu;
 
 /** A span of a line, parsed. */
 export interface Passage {
@@ -25,6 +29,24 @@ export class Reader {
 
   readLine(text: string, lang: Lang): Passage {
     return this.passage(this.split(text, lang), { start: 0, end: text.length });
+  }
+
+  /** Reads a text of any length, and lets waiting calls have their turn between its stretches. */
+  async readInTurns(text: string, lang: Lang): Promise<Passage> {
+    const language = this.languages[lang];
+    const parts: Part[] = [];
+    for (const { 0: stretch, index } of text.matchAll(STRETCH)) {
+      if (index > 0) await setImmediate();
+      const words = placeWords(stretch, language.split).map((word) => ({
+        ...word,
+        start: word.start + index,
+        end: word.end + index,
+      }));
+      parts.push(...partsOf(language, words, { start: index, end: index + stretch.length }));
+    }
+    const line = { text, lang, words: parts.flatMap((part) => part.words) };
+    const span = { start: 0, end: text.length };
+    return { line, language, span, parts, terms: termsOf(language, parts) };
   }
 
   /** A phrase that is not in its line, or that cuts one of its words, is split alone. */
@@ -58,23 +80,22 @@ export class Reader {
     return this.passage({ ...line, words }, span);
   }
 
-  /** The set phrase or name of which a passage is only a bit, as "work" may be of "work out". */
+  /** The set phrase, name or grammar of which a passage is only a bit, as "work" may be of "work out". */
   enclosing({ line, span }: Passage): Passage | undefined {
     if (span.end - span.start > CONTEXT_LENGTH) return undefined;
     const { parts } = this.passage(line, { start: 0, end: line.text.length });
     const part = parts.find(({ start, end }) => start <= span.start && span.end <= end);
-    const entry = part?.entries[0];
-    if (
-      !part ||
-      !entry ||
-      part.end - part.start <= line.text.slice(span.start, span.end).trim().length
-    )
+    if (!part || part.end - part.start <= line.text.slice(span.start, span.end).trim().length)
       return undefined;
-    const sense = entry.senses[0]!;
+    const [entry] = part.entries;
+    if (!entry) return part.grammar && part.words.length > 1 ? this.passage(line, part) : undefined;
+    const sense = entry.senses.find(({ equivalents }) => equivalents) ?? entry.senses[0]!;
     // The words of a compound or a number keep their own meanings.
     const isSetPhrase =
       sense.isSetPhrase || (sense.equivalents && !['noun', 'number'].includes(sense.pos[0]!));
-    const isOpaque = part.words.length > 1 && (isSetPhrase || isIdiom(entry));
+    // A lone hanzi has too many senses to be read without the rest of its word.
+    const isHanzi = line.lang === 'zh' && span.end - span.start === 1;
+    const isOpaque = part.words.length > 1 && (isSetPhrase || isHanzi || isIdiom(entry));
     return isOpaque ? this.passage(line, part) : undefined;
   }
 

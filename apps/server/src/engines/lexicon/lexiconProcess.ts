@@ -16,6 +16,9 @@ import { Reader } from './Reader';
 import { Embedder } from './senses/Embedder';
 import { suggestPhrase } from './suggest';
 
+/** A phrase longer than this is its own context. */
+const LONG_PHRASE = 200;
+
 export interface LexiconConfig {
   dictionaryPath: string;
   meaningFiles: MeaningFiles;
@@ -43,11 +46,14 @@ export async function load(config: LexiconConfig): Promise<LexiconMethods> {
       const passage = reader.readLine(text, lang);
       return { tokens: tokensOf(passage), suggested: suggestPhrase(passage.line, passage.terms) };
     },
-    keyWords: ({ text, lang, readerLang }) =>
-      keyWords(reader.readLine(text, lang), readerLang, wording),
+    keyWords: async ({ text, lang, readerLang }) =>
+      keyWords(await reader.readInTurns(text, lang), readerLang, wording),
     lookUp: async (request) => lookUp(reader.readPhrase(request)),
-    describe(request) {
-      const passage = reader.readPhrase(request);
+    async describe(request) {
+      const passage =
+        request.phrase.length > LONG_PHRASE
+          ? await reader.readInTurns(request.phrase, request.lang)
+          : reader.readPhrase(request);
       return describe(passage, reader.enclosing(passage), request.nativeLang, wording);
     },
   };

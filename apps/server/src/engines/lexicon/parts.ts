@@ -5,6 +5,7 @@ import type { GrammarPoint } from './languages/grammar';
 import type { Language } from './languages/language';
 import type { Word } from './languages/word';
 import { quantityAt } from './quantities';
+import { surroundingsOf } from './senses/cues';
 
 const MAX_PHRASE_WORDS = 8;
 const INSIDE_PHRASES = /^[-,・]$/;
@@ -15,7 +16,7 @@ export interface Line {
   lang: Lang;
   words: Word[];
   /** A phrase that is being taken apart. Its words are read by what it says, not by the line. */
-  inside?: Span & { about: string };
+  inside?: Span & { about: string; glosses: string[] };
 }
 
 /** A stretch of a line that is one dictionary entry, or one point of grammar. */
@@ -51,10 +52,20 @@ function longestPhrase(
     const entries = isUnbroken ? language.entriesOf(spoken, words[stop]) : [];
     // Only a saying runs on through a comma.
     const crossesComma = run.some((word) => word.text === ',');
-    const fitting = entries.filter((entry) => !crossesComma || isSaying(entry));
+    const fitting = entries.filter(
+      (entry) => (!crossesComma || isSaying(entry)) && !lacksItsCue(entry, run, words),
+    );
     if (fitting.length > 0) return partOf(run, fitting);
   }
   return undefined;
+}
+
+/** "Make it" is one phrase in "I can't make it", and not in "make it bigger". */
+function lacksItsCue({ senses }: Entry, run: Word[], words: Word[]): boolean {
+  const own = senses.filter((sense) => sense.equivalents);
+  if (own.length === 0 || own.some(({ cue }) => !cue)) return false;
+  const around = surroundingsOf(words, { start: run[0]!.start, end: run.at(-1)!.end });
+  return !own.some(({ cue }) => cue!.test(around));
 }
 
 function isSaying({ senses, headword }: Entry): boolean {

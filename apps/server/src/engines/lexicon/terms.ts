@@ -73,7 +73,7 @@ function bindForwards(parts: Part[]): Term[] {
 }
 
 export function isNegative(effect: Effect): boolean {
-  return ['negative', 'pastNegative', 'forbidden', 'cannot'].includes(effect);
+  return ['negative', 'pastNegative', 'never', 'absent', 'forbidden', 'cannot'].includes(effect);
 }
 
 /** A negative that finds no word of its own stands as a term, so that it is never lost. */

@@ -12,7 +12,7 @@ function sharesGloss(a: Sense, b: Sense): boolean {
   return a.glosses.some((gloss) => keys.includes(glossKey(gloss)));
 }
 
-/** The dictionaries and the phrasebook as one. The phrasebook's senses lead their entry. */
+/** The dictionaries and the phrasebook as one. The phrasebook's senses lead, but for those with a cue. */
 export class Vocabulary {
   constructor(
     private readonly dictionary: Dictionary,
@@ -24,30 +24,33 @@ export class Vocabulary {
     const [main] = entries;
     const direct = this.phrasebook.sensesOf(lang, spelling.toLowerCase());
     // A word in kana may be any of those that sound so.
-    const own =
-      direct.length > 0
-        ? direct
-        : entries
-            .filter(isCommon)
-            .flatMap((entry) => this.phrasebook.sensesOf(lang, entry.headword));
+    const byHeadword = direct.some(({ cue }) => !cue)
+      ? []
+      : entries.filter(isCommon).flatMap((entry) => this.phrasebook.sensesOf(lang, entry.headword));
+    const own = [...new Set([...direct, ...byHeadword])];
     if (own.length === 0) return entries;
     if (!main) {
       return [{ headword: spelling, reading: '', commonness: PHRASEBOOK_COMMONNESS, senses: own }];
     }
     const ownerOf = (sense: Sense): Entry =>
-      entries.find((entry) => entry.senses.some((listed) => sharesGloss(listed, sense))) ?? main;
+      entries.find((entry) => entry.senses.some((listed) => sharesGloss(listed, sense))) ??
+      entries.find(({ headword }) => this.phrasebook.sensesOf(lang, headword).includes(sense)) ??
+      main;
     return entries.map((entry) => {
       const added = own.filter((sense) => ownerOf(sense) === entry);
       // WordNet's glosses are synonyms, so a shared one does not show that two senses are one.
       const twins = added.map((sense) =>
-        lang === 'en' ? undefined : entry.senses.find((listed) => sharesGloss(listed, sense)),
+        lang === 'en' || sense.cue
+          ? undefined
+          : entry.senses.find((listed) => sharesGloss(listed, sense)),
       );
       const leading = added.map((sense, at) => ({
         ...sense,
         pos: [...new Set([...sense.pos, ...(twins[at]?.pos ?? [])])],
         usage: sense.usage.length > 0 ? sense.usage : (twins[at]?.usage ?? []).filter(isTone),
       }));
-      return { ...entry, senses: [...leading, ...entry.senses.filter((s) => !twins.includes(s))] };
+      const senses = [...leading, ...entry.senses.filter((s) => !twins.includes(s))];
+      return { ...entry, senses: senses.sort((a, b) => Number(!!a.cue) - Number(!!b.cue)) };
     });
   }
 }

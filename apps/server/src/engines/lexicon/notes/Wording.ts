@@ -1,14 +1,16 @@
 import type { Lang } from '@lts/protocol';
 
+import { similarity } from '../../meaning/vectors';
 import type { Dictionary } from '../dictionary/Dictionary';
 import { isIdiom } from '../dictionary/entry';
 import { withoutAsides } from '../dictionary/glossKey';
 import type { Line } from '../parts';
 import type { Reader } from '../Reader';
-import { contextOf, rankSenses } from '../senses/chooseSense';
+import { contextOf, rankSenses, senseText } from '../senses/chooseSense';
 import type { Embedder } from '../senses/Embedder';
 import { Equivalents } from '../senses/Equivalents';
 import type { Reading } from '../senses/likelySenses';
+import { shareAWord } from '../senses/overlap';
 import { partOfSpeechOf, type Term } from '../terms';
 import { inflect } from './inflect';
 
@@ -19,6 +21,7 @@ const MAX_RIVALS = 2;
 /** A second word is shown where it scores nearly as well as the first. */
 const MAX_RUNNER_UP_GAP = 0.6;
 const MIN_PLAIN_TRUST = -0.4;
+const MIN_KINSHIP = 0.55;
 
 const TELLING = ['noun', 'verb', 'adjective', 'adverb', 'other'];
 
@@ -89,6 +92,13 @@ export class Wording {
       if (words.length > 0) return [{ ...rival, isRough, words: words.slice(0, 1) }, ...others];
     }
     return senses;
+  }
+
+  /** Whether a piece's sense can be seen in that of the whole, as "screen" can in "touch screen". */
+  async isSeenIn(piece: Reading, whole: Reading, lang: Lang): Promise<boolean> {
+    if (lang !== 'en' && shareAWord(piece.sense.glosses, whole.sense.glosses)) return true;
+    const [own, theirs] = await this.embedder.dictionaryWords([piece, whole].map(senseText));
+    return similarity(own!, theirs!) >= MIN_KINSHIP;
   }
 
   /** One of a term's words, with the term's own negative, wish or request put onto it. */

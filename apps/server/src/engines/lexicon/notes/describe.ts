@@ -9,7 +9,7 @@ import type { Term } from '../terms';
 import { isQuestion, keyWords } from './keyWords';
 import { IN_ENGLISH, LIST_SEPARATOR, NEUTRAL_TONE, NO_WORD_FOUND, QUESTION, TONES } from './labels';
 import { numbered } from './lookUp';
-import { type Piece, piecesOf, readingOf } from './pieces';
+import { type Piece, piecesExplain, piecesOf, readingOf } from './pieces';
 import { englishWords, marked, type WordedSense, type Wording } from './Wording';
 
 const MAX_SENSES = 5;
@@ -110,7 +110,11 @@ async function describeAlone(
   const senses = term ? await wording.sensesOf(term, passage.line, readerLang, MAX_SENSES) : [];
   const [meant] = senses;
   const opened = term ? openUp(passage, term, meant?.words.length === 0) : passage;
-  const pieces = await piecesOf(opened, readerLang, wording);
+  const staysWhole =
+    opened !== passage &&
+    meant?.words.length &&
+    !(await piecesExplain(opened, meant, readerLang, wording));
+  const pieces = await piecesOf(staysWhole ? passage : opened, readerLang, wording);
   const notes: DictionaryNotes = {
     headword:
       term && meant
@@ -156,12 +160,14 @@ export async function describe(
 ): Promise<TranslateResponse> {
   const own = await describeAlone(passage, readerLang, wording);
   const whole = enclosing && (await describeAlone(enclosing, readerLang, wording));
-  if (!enclosing || !whole || whole.isWordByWord) return own;
+  if (!enclosing || !whole) return own;
+  const grammar = enclosing.parts.some(isTerm) ? undefined : whole.notes.pieces[0]?.grammar;
+  if (whole.isWordByWord && !grammar) return own;
   const name = enclosing.line.text.slice(enclosing.span.start, enclosing.span.end);
   const otherSenses = [own.notes.sense, ...own.notes.otherSenses].filter(Boolean);
   return {
     ...own,
-    text: `${own.text} (${name}: ${whole.text})`,
-    notes: { ...own.notes, sense: `${name}: ${whole.notes.sense}`, otherSenses },
+    text: `${own.text} (${name}: ${grammar ?? whole.text})`,
+    notes: { ...own.notes, sense: `${name}: ${grammar ?? whole.notes.sense}`, otherSenses },
   };
 }

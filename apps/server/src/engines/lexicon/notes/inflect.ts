@@ -19,6 +19,9 @@ const IRREGULAR_NEGATIVES: [RegExp, string][] = [
 const FRAMES: Partial<Record<Effect, Record<Lang, string>>> = {
   negative: { en: 'not _', ja: '_（否定）', zh: '不_' },
   pastNegative: { en: 'did not _', ja: '_（否定）', zh: '没_' },
+  never: { en: '_ (have never done)', ja: '_（経験なし）', zh: '从没_过' },
+  absent: { en: 'no _', ja: '_がない', zh: '没有_' },
+  passive: { en: '_ (passive or respectful)', ja: '_（受身・尊敬）', zh: '_（被动或敬语）' },
   forbidden: { en: 'do not _', ja: '_（禁止）', zh: '不要_' },
   cannot: { en: 'cannot _', ja: '_（不可能）', zh: '不能_' },
   can: { en: 'can _', ja: '_（可能）', zh: '能_' },

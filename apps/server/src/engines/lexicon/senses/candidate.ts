@@ -15,7 +15,8 @@ const RANK = {
   nearness: 2.5,
   commonness: 2.7,
   familiarity: 2.7,
-  wordClass: 1,
+  wordClass: 1.5,
+  otherClass: -3,
   unlikely: -0.9,
   strayName: -10,
   sharedCharacters: 1,
@@ -37,6 +38,7 @@ const TRUST = {
   fromEnglish: 0.5,
   bothIdioms: 1,
   plainGloss: 1.2,
+  otherClass: -1,
   otherName: -10,
   strayName: -10,
   likeWord: 3,
@@ -97,6 +99,12 @@ export function candidateOf(entry: Entry, keys: Keys, search: Search): Candidate
       commonness: entry.commonness,
       familiarity: Math.min(entry.commonness, FAMILIAR),
       wordClass: pos === 'verb' && entry.wordClass === 'vs' ? 1 : classFit(pos, sense),
+      // "To master" is not "a master". A Japanese noun may act as a verb, and so may be either.
+      otherClass: Number(
+        entry.wordClass !== 'vs' &&
+          reading.entry.wordClass !== 'vs' &&
+          [pos, sense.pos[0]].sort().join() === 'noun,verb',
+      ),
       unlikely: unlikeliness(sense),
       otherName: Number(pos === 'name' && overlap === 0),
       // A bush is not 布什. EDICT calls its names nouns, and shows them only by a capital.

@@ -4,8 +4,10 @@ import { similarity } from '../../meaning/vectors';
 import { withoutAsides } from '../dictionary/glossKey';
 import type { Line } from '../parts';
 import type { Term } from '../terms';
+import { cueOf, surroundingsOf } from './cues';
 import type { Embedder } from './Embedder';
 import { likelySenses, type Reading } from './likelySenses';
+import { shareAWord } from './overlap';
 
 const MAX_RIVALS = 6;
 /** A sense that starts further behind than this cannot catch up. */
@@ -14,8 +16,8 @@ const CONTEXT_WORDS = 10;
 /** Fitted on model-labelled phrases. */
 const LIKE_LINE_WORTH = 10;
 const LIKE_WORD_WORTH = 3;
-const CUE_WORTH = { met: 5, missing: -4 };
-const CUE_REACH = 40;
+const CUE_WORTH = 12;
+const ECHO_WORTH = 4;
 
 /** The words around a span. Neighbours get the same stretch, so one embedding serves them all. */
 export function contextOf({ text, words, inside }: Line, { start }: Span): string {
@@ -39,28 +41,34 @@ export function senseText({ sense }: Pick<Reading, 'sense'>): string {
   return sense.glosses.slice(0, 3).join(', ');
 }
 
-/** The dictionary's "(not) easily" is meant only before a negative. */
-const BEFORE_NEGATIVE = /_[^。、]*(?:な[いくかけ]|ません|ず)/;
-
-/** Some senses show in the words around them, more surely than the meaning model can tell. */
-function withCues(readings: Reading[], { text }: Line, { start, end }: Span): Reading[] {
-  const before = text.slice(Math.max(0, start - CUE_REACH), start);
-  const around = `${before}_${text.slice(end, end + CUE_REACH)}`;
+function withCues(readings: Reading[], { words }: Line, span: Span): Reading[] {
+  const around = surroundingsOf(words, span);
   return readings
-    .map((reading) => {
-      const { cue, glosses } = reading.sense;
-      const fits = (cue ?? (glosses[0]?.startsWith('(not)') ? BEFORE_NEGATIVE : null))?.test(
-        around,
-      );
-      if (fits === undefined) return reading;
-      return { ...reading, score: reading.score + (fits ? CUE_WORTH.met : CUE_WORTH.missing) };
-    })
+    .map((reading) =>
+      cueOf(reading.sense)?.test(around)
+        ? { ...reading, score: reading.score + CUE_WORTH }
+        : reading,
+    )
     .sort((a, b) => b.score - a.score);
+}
+
+/** In 电影节, "film festival", the piece 节 has the sense that the whole's gloss repeats. */
+function withEchoes(readings: Reading[], { inside, lang }: Line, { start }: Span): Reading[] {
+  if (!inside || lang === 'en' || start < inside.start || start >= inside.end) return readings;
+  return readings.map((reading) =>
+    shareAWord(reading.sense.glosses, inside.glosses)
+      ? { ...reading, score: reading.score + ECHO_WORTH }
+      : reading,
+  );
 }
 
 /** A term's senses, with the one meant in its line first. */
 export async function rankSenses(term: Term, line: Line, embedder: Embedder): Promise<Reading[]> {
-  const likely = withCues(likelySenses(term, line.lang), line, term.part);
+  const likely = withCues(
+    withEchoes(likelySenses(term, line.lang), line, term.part),
+    line,
+    term.part,
+  );
   const rivals = likely
     .slice(0, MAX_RIVALS)
     .filter((r) => r.score > likely[0]!.score - MAX_HANDICAP);

@@ -2,6 +2,7 @@ import type { Lang, PartOfSpeech } from '@lts/protocol';
 
 import type { Entry, Sense, Usage } from '../dictionary/entry';
 import { partOfSpeechOf, type Term } from '../terms';
+import { cueOf } from './cues';
 
 /** One thing that a term may mean. Scores are on a scale of log odds. */
 export interface Reading {
@@ -27,6 +28,9 @@ const SELDOM_MEANT: Partial<Record<Usage, number>> = {
 const PART_OF_SPEECH_WORTH: Record<Lang, number> = { en: 3.2, ja: 1.5, zh: 0.9 };
 /** WordNet's senses repeat the phrasebook's, and are carried into other languages less surely. */
 const PHRASEBOOK_WORTH: Record<Lang, number> = { en: 3, ja: 2, zh: 2 };
+const STRAY_COST = 5;
+/** A sense that has a cue is unlikely until the cue is met. */
+const UNCUED_COST = 5;
 const ONLY_AS_TAGGED: PartOfSpeech[] = ['name', 'suffix'];
 const NEAR_CLASSES: Partial<Record<PartOfSpeech, PartOfSpeech[]>> = {
   noun: ['adjective', 'adverb', 'pronoun', 'other'],
@@ -57,14 +61,16 @@ export function likelySenses(term: Term, lang: Lang): Reading[] {
   const readings = term.part.entries.flatMap((entry) => {
     const mostUses = Math.max(...entry.senses.map((sense) => sense.uses ?? 0));
     return entry.senses.map((sense, at) => {
-      const rank = entry.senses.slice(0, at).filter((s) => s.pos[0] === sense.pos[0]).length;
+      const earlier = entry.senses.slice(0, at).filter(({ cue }) => !cue);
+      const rank = earlier.filter((s) => s.pos[0] === sense.pos[0]).length;
       const order =
         sense.uses === undefined
-          ? -0.6 * Math.log1p(rank) - 0.4 * Math.log1p(at)
+          ? -0.6 * Math.log1p(rank) - 0.4 * Math.log1p(earlier.length)
           : 0.5 * Math.log((sense.uses + 1) / (mostUses + 1)) - 0.5 * Math.log1p(rank);
       const fit = isPhrase ? 0 : PART_OF_SPEECH_WORTH[lang] * classFit(pos, sense);
       // A name or a suffix is meant only where the line shows it to be one.
-      const stray = ONLY_AS_TAGGED.includes(sense.pos[0]!) && !sense.pos.includes(pos) ? 5 : 0;
+      const isStray = ONLY_AS_TAGGED.includes(sense.pos[0]!) && !sense.pos.includes(pos);
+      const stray = cueOf(sense) ? UNCUED_COST : isStray ? STRAY_COST : 0;
       const isOtherClass = lang === 'en' && !isPhrase && fit === 0;
       const known =
         (sense.equivalents ? PHRASEBOOK_WORTH[lang] / (isOtherClass ? 3 : 1) : 0) +

@@ -9,6 +9,7 @@ const MAX_NEAR_SENSES = 3;
 const STEM_LENGTH = 6;
 const SMALL_WORD =
   /^(?:an?|the|to|of|in|on|at|for|with|and|or|by|be|is|as|etc|eg|one|that|it|it's)$/;
+const VAGUE_STEM = /^(?:just|pleas|mak|get|do|hav|tak|up|out)$/;
 /** An English word's synonyms say less of it than a foreign word's later glosses do. */
 const SYNONYM_WEIGHT = 0.35;
 const SIBLING_WEIGHT = 0.3;
@@ -59,6 +60,12 @@ function stemsOf(gloss: string): string[] {
   return tellingWords(gloss.replace(/, .*/, '')).map((word) =>
     word.replace(/(?:ing|ed|e?s|e)$/, '').slice(0, STEM_LENGTH),
   );
+}
+
+/** Whether two lists of glosses have a telling word in common. */
+export function shareAWord(some: string[], others: string[]): boolean {
+  const stems = new Set(some.flatMap(stemsOf).filter((stem) => !VAGUE_STEM.test(stem)));
+  return others.flatMap(stemsOf).some((stem) => stems.has(stem));
 }
 
 /** From 0 to 1, the share of words that the closest two glosses have in common. */

@@ -4,7 +4,7 @@ import type { Vocabulary } from '../../dictionary/Vocabulary';
 import { loadGrammar } from '../grammar';
 import type { Language } from '../language';
 import { joined, preferring, type Word } from '../word';
-import { isName, nameEntry } from './names';
+import { isName, nameEntry, soundsForeign } from './names';
 import { segment } from './segment';
 import { classify, splitChinese } from './splitChinese';
 
@@ -34,6 +34,7 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
     next?.pos === 'verb'
   )
     return [];
+  if (next?.text === '·' && soundsForeign(run)) return [nameEntry(run)];
   const entries = vocabulary.find('zh', joined(run)).filter(({ senses }) => senses.length > 0);
   if (entries.length === 0 && isName(run, vocabulary)) return [nameEntry(run)];
   if (run.length === 1) return preferring(entries, ({ reading }) => reading === run[0]!.reading);

@@ -52,6 +52,12 @@ function isMeantAsOne({ senses }: Entry, words: Word[], next?: Word): boolean {
       content > 0 && (isAttested || content > 1 || words.length > 2 || first.pos === 'preposition')
     );
   }
+  // "Making full sentences" has an adjective, and "hear things out of context" has "out of".
+  if (
+    (last.pos === 'adjective' && next?.pos === 'noun') ||
+    (last.lemma === 'out' && next?.lemma === 'of')
+  )
+    return false;
   if (/^(?:be|do|have)$/.test(first.lemma) || last.pos === 'pronoun') return false;
   // In "live in Paris" the small word belongs to what follows.
   const hasObject = next !== undefined && next.pos !== 'punctuation';
@@ -71,7 +77,9 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
     const asSaid =
       detail === lemma
         ? []
-        : vocabulary.find('en', detail).filter(({ senses }) => pos !== 'verb' || senses[0]!.cue);
+        : vocabulary
+            .find('en', detail)
+            .filter(({ senses }) => pos !== 'verb' || senses.some(({ cue }) => cue));
     return [...asSaid, ...entries];
   }
   if (words.length < 2 || run[0]!.text === '-' || run.at(-1)!.text === '-') return [];
@@ -79,9 +87,16 @@ function entriesOf(run: Word[], next: Word | undefined, vocabulary: Vocabulary):
   const hasObject = /^(?:wh.*|how|if|that|the|an?)$/.test(next?.lemma ?? '');
   if (words.length === 2 && words[0]!.pos === 'pronoun' && words[1]!.lemma !== 'mean' && hasObject)
     return [];
+  // In "so that's it" the second word is a subject.
+  if (words.at(-1)!.lemma === 'that' && next?.lemma === 'be') return [];
   const solid = run.length > words.length ? [words.map((word) => word.detail).join('')] : [];
-  return [...new Set([...spellingsOf(words), ...solid])]
+  const spellings = spellingsOf(words);
+  // A greeting does not inflect: "saw you" is no goodbye.
+  const isGreeting = ({ senses }: Entry): boolean => senses[0]!.pos[0] === 'interjection';
+  const isInflected = words[0]!.pos === 'verb' && words[0]!.detail !== words[0]!.lemma;
+  return [...new Set([...spellings, ...solid])]
     .flatMap((spelling) => vocabulary.find('en', spelling))
+    .filter((entry) => !isInflected || !isGreeting(entry) || entry.headword === spellings[0])
     .filter((entry) => isFromPhrasebook(entry) || isMeantAsOne(entry, words, next));
 }
 

@@ -24,6 +24,7 @@ const CONTRACTIONS = new Map(
     wanna: 'want',
     gotta: 'must',
     cause: 'because',
+    em: 'them',
   }),
 );
 
@@ -67,7 +68,9 @@ function openerAt(words: string[], at: number): PartOfSpeech | undefined {
   const [previous = '.', word = '', next = '.'] = [at - 1, at, at + 1].map((i) =>
     words[i]?.toLowerCase(),
   );
-  if (hasLetterOrDigit(previous) && !FILLER.test(previous)) return undefined;
+  // A capital shows that the speaker began again.
+  if (hasLetterOrDigit(previous) && words[at] !== 'Well' && !FILLER.test(previous))
+    return undefined;
   if (word === 'so' && !/^(?:far|much|many|long)$/.test(next)) return 'conjunction';
   if (word === 'no' && /^(?:i|it|we|you|they|that|no|but|not)$/.test(next)) return 'interjection';
   const isPause = !hasLetterOrDigit(next) || FILLER.test(next);
