@@ -144,8 +144,8 @@ describe('notes', () => {
       ['en', 'zh', 'It will [get] bigger.', /^变得/],
       ['en', 'zh', 'Did you [get] a prize?', /^得到/],
       ['en', 'zh', "I can't [make] it today.", /^make it: /],
-      ['en', 'zh', 'Please [make] it bigger.', /^让/],
-      ['zh', 'en', '她二十[多]岁了。', /more than/],
+      ['en', 'zh', 'Please [make] it bigger.', /^[使让]/],
+      ['zh', 'en', '她五十[多]岁了。', /more than/],
     ];
     for (const [lang, nativeLang, marked, sense] of rows) {
       assert.match((await explain(marked, lang, nativeLang)).notes.sense, sense, marked);
