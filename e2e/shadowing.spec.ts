@@ -34,6 +34,10 @@ test('a member hears the voice, says it back, and keeps only a score', async ({ 
   await server.setBalance({ isMember: true });
   await openAt(page, '/deck');
   await openFromDeck(page, card.phrase);
+  // The sheet asks for the parts that the card lacks, and those requests are not shadowing's.
+  const whole =
+    'SELECT id FROM cards WHERE reading || notes || sourceTranslationBy || imageUri IS NOT NULL';
+  await expect.poll(() => queryDevice(page, whole)).toHaveLength(1);
   await page.getByRole('button', { name: cards.shadowing }).click();
   await expect(page.getByTestId('contour')).toHaveCount(1);
 
