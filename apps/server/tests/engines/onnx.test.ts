@@ -7,6 +7,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
+import { evenedLinearLayers } from '../../src/engines/onnx/evenedLinear';
 import { Graph } from '../../src/engines/onnx/Graph';
 import { attention, blockLinear, embedding, linear, quantise } from '../../src/engines/onnx/layers';
 import { openSafetensors } from '../../src/engines/onnx/safetensors';
@@ -83,6 +84,23 @@ for (const layer of [linear, blockLinear]) {
     assertClose(await run(graph, { x: new Tensor(input, [2, 128]) }), expected, 0.25);
   });
 }
+
+test('evening out keeps one huge value from coarsening the other rows', async () => {
+  const [weight, bias, input] = [wave(5 * 128, 0.37), wave(5, 1), wave(2 * 128, 0.38)];
+  input[200] = 400;
+  const expected = bias.map((start, row) =>
+    input.subarray(0, 128).reduce((sum, x, k) => sum + x * weight[row * 128 + k]!, start),
+  );
+  const firstRowBy = async (layer: typeof linear) => {
+    const graph = new Graph();
+    const weights = { weight: { shape: [5, 128], data: weight }, bias: { shape: [5], data: bias } };
+    graph.output('result', layer(graph, graph.input('x', 'float32', [1, 2, 128]), weights));
+    return (await run(graph, { x: new Tensor(input, [1, 2, 128]) })).subarray(0, 5);
+  };
+  assertClose(await firstRowBy(evenedLinearLayers()), expected, 0.4);
+  const plain = await firstRowBy(linear);
+  assert.throws(() => assertClose(plain, expected, 2));
+});
 
 test('attention over embedded tokens ignores padding', async () => {
   const table = wave(3 * 8, 0.9);

@@ -1,5 +1,6 @@
+import { evenedLinearLayers } from '../../onnx/evenedLinear';
 import { Graph, type Value } from '../../onnx/Graph';
-import { attention, linear } from '../../onnx/layers';
+import { attention } from '../../onnx/layers';
 import type { Weights } from '../../onnx/safetensors';
 import { readWhisperConfig, type WhisperConfig } from '../whisperConfig';
 import { logMel } from './logMel';
@@ -50,7 +51,7 @@ function outputAudioMemory(
 export function buildGraph(weights: Weights, modelFolder: string, stage: number): Graph {
   const config = readWhisperConfig(modelFolder);
   const graph = new Graph();
-  const layers = new WhisperLayers(graph, weights, linear);
+  const layers = new WhisperLayers(graph, weights, evenedLinearLayers());
   const firstLayerOf = (at: number): number =>
     Math.round((at * config.encoder_layers) / ENCODER_STAGES);
 
