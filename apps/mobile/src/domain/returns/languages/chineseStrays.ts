@@ -17,11 +17,15 @@ const AFTER_VERB = new Set('人者员家师礼证票奖费区馆场处室期量�
 const HEADS = new Set([...AFTER_VERB, ...'榜片谷山湖园院店村镇县路街']);
 /** Everyday words that the tokenizer leaves in two halves. */
 const SPLIT_WORDS = new Set(
-  '来着 天哪 天啊 天呐 多大 多长 多久 多少 不小 不少 不错 不久 边上 上百 上千 上万'.split(' '),
+  '来着 天哪 天啊 天呐 多大 多长 多久 多少 很多 好多 不小 不少 不错 不久 边上 上百 上千 上万'.split(
+    ' ',
+  ),
 );
 const POINTS = /^[这那哪此该每整首本]$/;
 /** The common surnames that are also everyday words. */
 const SURNAMES = new Set('张王李陈杨黄周马林高何罗余叶方石金钱毛江白田万');
+/** After a verb of one hanzi, these say whether it can be done: 查|不到. */
+const POTENTIAL = /^[不得][到了起出来动下上住]$/;
 const NAME_DOT = /[·・•]/;
 
 /** One hanzi that the tokenizer may have left over from a word that it does not know. */
@@ -76,7 +80,7 @@ function endsCompound(word: Word, line: Analysis): boolean {
   const before = neighbour(line, word, -1);
   if (!before || before.text.length === 1 || COUNT.test(before.lemma)) return false;
   if (before.pos === 'verb') return AFTER_VERB.has(word.lemma);
-  return before.pos === 'noun' || before.pos === 'name';
+  return before.pos === 'noun' || before.pos === 'name' || before.pos === 'adjective';
 }
 
 /** The last hanzi of a phrase may begin the name or noun after it: 李|伟菘, 男|主角. */
@@ -96,6 +100,13 @@ function continuesName(word: Word, line: Analysis): boolean {
   return SURNAMES.has(before.lemma) && !isCounted(before, line);
 }
 
+function completesVerb(word: Word, line: Analysis): boolean {
+  const before = POTENTIAL.test(word.lemma) ? neighbour(line, word, -1) : undefined;
+  return (
+    before?.pos === 'verb' && before.text.length === 1 && !'是想能要会可'.includes(before.lemma)
+  );
+}
+
 /** One hanzi of a longer title, or of a classical idiom: 《少年|派》, 受|之无愧. */
 function isPieceOfTitle(word: Word, line: Analysis): boolean {
   const after = neighbour(line, word, 1);
@@ -109,7 +120,7 @@ function isPieceOfTitle(word: Word, line: Analysis): boolean {
 export function cutsUnlistedWord(line: Analysis, range: Range): boolean {
   const [first, last] = [wordAt(line, range.from), wordAt(line, range.to - 1)];
   if (!first || !last) return false;
-  if (first !== last && continuesName(first, line)) return true;
+  if (completesVerb(first, line) || (first !== last && continuesName(first, line))) return true;
   if (first.text.length > 1 && last.text.length > 1) return false;
   if (joinsPrevious(first, line) || joinsNext(last, line)) return true;
   if (first === last && isPieceOfTitle(first, line)) return true;

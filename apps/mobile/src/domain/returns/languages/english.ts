@@ -10,6 +10,8 @@ const FROZEN = new Set(
 );
 const NOUNS_AND_VERBS = new Set(['noun', 'name', 'verb']);
 const LONGEST_AFFIX = 3;
+/** After a hyphen these are only an ending: "user-friendly", "sugar-free". */
+const ENDINGS = new Set('friendly free like proof wise minded looking based'.split(' '));
 const UNINFLECTED = new Set(['preposition', 'conjunction', 'interjection']);
 const OBJECTS = new Set(['me', 'him', 'her', 'us', 'them']);
 
@@ -129,6 +131,7 @@ function cutsUnlistedWord(line: Analysis, { from, to }: Range): boolean {
   const bindsAt = (edge: number, outside: number): boolean => {
     const [other, own] = [wordAt(line, outside), wordAt(line, outside < edge ? edge : edge - 1)];
     if (!other || gapBefore(line, edge) !== '-') return false;
+    if (outside < edge && ENDINGS.has(own?.text ?? '')) return true;
     return other.text.length <= LONGEST_AFFIX || (other.pos === 'number' && own?.pos === 'number');
   };
   if (original[starts[from]! - 1] === '-' && bindsAt(from, from - 1)) return true;

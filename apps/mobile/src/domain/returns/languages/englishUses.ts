@@ -2,7 +2,7 @@ import type { Analysis, Word } from '../analysis';
 import { surroundings } from '../surroundings';
 
 const SET_PHRASE_WORDS = new Set(
-  'supposed used got have has had going mean know do does did sort kind left'.split(' '),
+  'supposed used got have has had going mean know do does did done sort kind left'.split(' '),
 );
 /** In these, the word after the bar is no form of its verb or noun. */
 const SET_PHRASE = new RegExp(
@@ -11,6 +11,7 @@ const SET_PHRASE = new RegExp(
     /\|going to (?!the\b|an?\b|my\b|[A-Z])/,
     /(?:^|[^a-z])(?:I \|mean|[Yy]ou \|know)\b(?! (?:the|that|what|how|it)\b)/,
     /\|[Dd](?:o|oes|id)(?:n['’]t| not| (?:I|you|we|they|he|she))\b/,
+    /(?:\b(?:am|are|all|[Ww]ell|almost)|['’](?:m|re)) \|done\b/,
     /\|[Hh]a(?:ve|s|d)(?:n['’]t)? (?:been|got|[a-z]{2,}ed)\b/,
   ]
     .map(({ source }) => source)

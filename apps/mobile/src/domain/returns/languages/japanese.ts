@@ -126,10 +126,10 @@ function cutsSetPhrase(line: Analysis, word: Word, { to }: Range, phrase: Analys
   const reach = setPhraseAround(line, word);
   if (!reach) return false;
   const [back, on] = reach;
-  if (word.to === to) return back > 0 || word.from + on > to;
   // An いけない that was saved from ないといけない comes back in it.
-  const own = phrase.words[0];
-  return back > 0 && !(own && setPhraseAround(phrase, own));
+  const ownReach = phrase.words[0] && setPhraseAround(phrase, phrase.words[0]);
+  if (word.to !== to) return back > 0 && !ownReach;
+  return (back > 0 || word.from + on > to) && ownReach?.join() !== reach.join();
 }
 
 /** A piece of a set phrase, or one kanji that ends a compound (3年|目) or lies by another (攻|殻). */
@@ -193,6 +193,10 @@ function mayBeOtherVerb(phrase: Analysis, heard: Word): boolean {
   return mayBeHomophones(word, heard) || conjugation.isFixed(phrase, core);
 }
 
+function lemmasOf(words: Word[]): string {
+  return words.map(({ lemma }) => lemma).join('');
+}
+
 /** The two are read alike. Homophones abound, so that alone proves little. */
 function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
   const text = line.text.slice(range.from, range.to);
@@ -216,13 +220,12 @@ function isSamePhrase(phrase: Analysis, line: Analysis, range: Range): boolean {
   if (hanOf(text).length > 0 && hanOf(phrase.text).length > 0) return true;
   const kanaLength = Math.max(text.length, phrase.text.length);
   if (kanaLength >= UNMISTAKABLE_KANA) return true;
-  return (
-    kanaLength >= SHORTEST_RESPELLED &&
-    heard.length === phrase.words.length &&
-    phrase.words.every(
-      ({ pos, lemma }, index) =>
-        pos === heard[index]!.pos && agreeInKanji(lemma, heard[index]!.lemma),
-    )
+  if (kanaLength < SHORTEST_RESPELLED) return false;
+  // たしかに is one word, and 確か|に two.
+  if (heard.length !== phrase.words.length) return lemmasOf(heard) === lemmasOf(phrase.words);
+  return phrase.words.every(
+    ({ pos, lemma }, index) =>
+      pos === heard[index]!.pos && agreeInKanji(lemma, heard[index]!.lemma),
   );
 }
 

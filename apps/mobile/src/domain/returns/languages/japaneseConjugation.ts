@@ -22,6 +22,7 @@ const DICTIONARY_FORM = /[うくぐすつぬぶむる]$/;
 const POLITE = /^(?:[しす]|いた|くださ|下さ|にな)/;
 const COMMAND = /(?:[えけげせてねべめれろ]|[さゃ]い)$/;
 const SHORTEST_IN_KANA = 3;
+const SOME_DAY = 'いつか';
 const LINKS = new Set(['て', 'で', 'ば', 'たり', 'だり']);
 /** バー is not バ, but サーバー is サーバ. */
 const SHORTEST_WITH_OPTIONAL_BAR = 4;
@@ -91,8 +92,9 @@ function endsNoun(verb: Word, line: Analysis): boolean {
   return before?.pos === 'noun' && isOneHan(before.text);
 }
 
-/** Short words share a lemma too readily: あのー with あの, 元 with ほん. */
+/** Short words share a lemma too readily: あのー with あの, 元 with ほん, いつか with 5日. */
 function isSameUninflected(a: Word, b: Word): boolean {
+  if (a.text === SOME_DAY || b.text === SOME_DAY) return a.pos === b.pos;
   const isShort = Math.min(a.reading.length, b.reading.length) < SHORTEST_IN_KANA;
   return agreeInKanji(a.text, b.text) && (!isShort || a.reading === b.reading);
 }
