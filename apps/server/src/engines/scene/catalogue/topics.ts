@@ -4,7 +4,7 @@ import type { PlaceName } from './places';
 export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
   anywhere: {
     '💰': 'money, fund, rich, income, salary, earn, savings, save money, invest, wealth, bonus, pension, saving money, thrift, economize',
-    '💸': 'spend, pay, payment, expense, expensive, waste money, debt, tax, rent, consume, splurge, loan, cost money, costly',
+    '💸': 'spend, pay, payment, expense, expensive, waste money, debt, tax, rent, consume, splurge, loan, cost money, costly, poor, broke, interest on money',
     '🏷️ 🪙':
       'price, cost, cheap, discount, fee, charge, free of charge, how much, bargain, yen, yuan, euro, dollar, afford, half price, give a discount, splitting the bill',
     '📰': 'news, newspaper, media, press, journalist, article',
@@ -15,18 +15,19 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🏙️': 'city, town, urban, downtown, capital, modern',
     '🏛️': 'government, politics, election, official, public institution',
     '🧑‍⚖️': 'law, legal, lawyer, court, justice',
-    '👩 👨': 'friend, companion, acquaintance, neighbour, men and women, adult, man, woman',
+    '👩 👨':
+      'friend, companion, acquaintance, neighbour, men and women, adult, man, woman, male, female, beautiful woman, close friend',
     '👩 ❤️ 👨': 'couple, boyfriend, girlfriend, lover, romance, dating, love story, fall in love',
     '💔': 'heartbreak, break up, divorce, tragedy',
     '👶': 'be born, birth, birthplace, pregnant, give birth, deliver a baby, childbirth',
     '🥀': 'death, pass away, deceased, wither, die',
     '💇': 'hair, haircut, hairdresser, hairstyle, beauty salon',
     '🌅': 'morning, dawn, sunrise, sunset, evening',
-    '🌙': 'night, midnight, tonight, late at night, night view',
+    '🌙': 'night, midnight, tonight, late at night, night view, dark',
     '🌙 ⭐': 'starry sky, night sky, moon, moonlight, constellation, astronomy',
     '🔊': 'sound, loud, noise, noisy, volume, audio, speaker',
     '👃': 'smell, scent, fragrance, odour, nose, aroma',
-    '🎨': 'colour, paint, style, draw, drawing, sketch, illustration, red, blue, yellow, colourful, white, black, green, pink, purple',
+    '🎨': 'colour, paint, style, draw, drawing, sketch, illustration, red, blue, yellow, colourful, white, black, green, pink, purple, brown, grey',
     '⚡': 'electricity, energy, electronic, sudden, suddenly, power cut',
     '⭐ ⭐ ⭐': 'rating, review, score, evaluation, word of mouth',
     '⚔️': 'fight, war, battle, conflict, attack, enemy, quarrel, revenge, rival, army, soldier',
@@ -34,18 +35,25 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🕵️': 'detective, spy, suspense, crime, thriller, mystery novel',
     '🪄': 'magic, wizard, fairy tale, special effects',
     '🎨 🎸': 'hobby, pastime',
-    '👥': 'people, crowd, crowded, everybody, queue',
+    '👥': 'people, crowd, crowded, everybody, queue, line up, wait in line, get crowded',
     '🔮 ⭐': 'fortune-telling, horoscope, divination, palm reading, zodiac sign',
     '👮': 'police, police officer',
     '🥤': 'drink, beverage, thirsty, vending machine',
+    '👁️': 'eye, eyes',
+    '🦶': 'foot, feet, leg, kick, step on',
+    '🙂': 'face, head, facial expression',
+    '👄': 'mouth, lips',
+    '💪': 'arm, wrist, elbow',
+    '👂': 'ear, ears',
+    '🌬️': 'air, breeze, blow',
   },
   office: {
     '💼': 'work, job, business, career, profession, occupation, employment, business trip, part-time job, go to work, change jobs, job interview, hire',
     '💻 🌙': 'overtime, night shift, work late',
     '🏢': 'company, office, corporation, organization, workplace, firm, department, institution, agency, headquarters',
-    '🧑‍💼': 'manager, boss, chief, department head, president, colleague, employee, staff, client, leader, person in charge, agent, secretary, senior colleague',
-    '💻': 'computer, laptop, software, program, online, internet, website, web page, technology, digital, download, remote work, work from home, monitor, network, log in, engineer, server, database, install, wireless, off-line, log on, Wi-Fi',
-    '📄': 'document, paper, file, page, information, form to fill in, content, text, photocopy, version, paperwork, office work, clerical work, print, folder, account, material',
+    '🧑‍💼': 'manager, boss, chief, department head, president, colleague, employee, staff, client, leader, person in charge, agent, secretary, senior colleague, senior at work, senior in rank, supervisor, assistant, entrepreneur',
+    '💻': 'computer, laptop, software, program, online, internet, website, web page, technology, digital, download, remote work, work from home, monitor, network, log in, engineer, server, database, install, wireless, off-line, log on, Wi-Fi, upload, code, web address, hardware, application',
+    '📄': 'document, paper, file, page, information, form to fill in, content, text, photocopy, version, paperwork, office work, clerical work, print, folder, account, material, photocopier, margin, column, outline, overview',
     '📝': 'write, note, write down, take notes, draft, summary, diary, submit, fill in, fill out',
     '📄 🖊️': 'contract, sign a contract, deal, negotiate, terms',
     '🤖': 'artificial intelligence, robot, automatic, speech recognition',
@@ -54,9 +62,9 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '👥 💬': 'meeting, session, team, committee, conference call, brainstorm, kick-off meeting',
     '📋 ✅':
       'project, agenda, project plan, strategy, minutes of a meeting, action item, project manager',
-    '📊': 'data, statistics, result, survey, percentage, percent, ratio, rate, report, chart, graph, market, analysis, per cent',
+    '📊': 'data, statistics, result, survey, percentage, percent, ratio, rate, report, chart, graph, market, analysis, per cent, questionnaire, sample',
     '💰 📊': 'budget, finance, profit, sales, revenue, economy, selling price, production cost',
-    '📣': 'advertise, advertisement, marketing, promote, announce, campaign, publicity, put on the market',
+    '📣': 'advertise, advertisement, marketing, promote, announce, campaign, publicity, put on the market, logo, slogan, commercial, make public',
     '🧑 🛍️': 'customer, user, consumer, target group',
     easel:
       'presentation, slide, whiteboard, board, poster, poster session, flip chart, projector, conference, seminar, workshop, give a talk',
@@ -64,7 +72,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
   workshop: {
     '📐 ✏️':
       'design, designer, layout, structure, blueprint, floor plan, prototype, industrial design, model',
-    '⚙️': 'system, mechanism, function, functional, functionality, feature, setting, machine, technical, engineering, operate, adjust, setup, device, equipment',
+    '⚙️': 'system, mechanism, function, functional, functionality, feature, setting, machine, technical, engineering, operate, adjust, setup, device, equipment, parameter, status, sensor, mode, performance of a machine',
     '📱 👆':
       'interface, user interface, touch screen, menu of options, display, click, scroll, icon',
     '🔌': 'plug in, switch on, switch off, turn on, turn off, cable, wire, charger, circuit, chip',
@@ -79,7 +87,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '📝 ⏱️':
       'exam, test, homework, entrance exam, pass an exam, grade, quiz, fail an exam, examination',
     '📖 ✏️': 'study, learn, revise, practice, preparation for a lesson',
-    '🔤': 'language, word, English, Chinese language, translate, letter of the alphabet, spelling, grammar, vocabulary, dialect, linguistics',
+    '🔤': 'language, word, English, Chinese language, translate, letter of the alphabet, spelling, grammar, vocabulary, dialect, linguistics, sentence, term, symbol, foreign language',
     '🔢': 'mathematics, arithmetic',
   },
   library: {
@@ -89,7 +97,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
   },
   restaurant: {
     '🍽️': 'meal, food, eat, dinner, lunch, dish, hungry, side dish, restaurant, eat out, menu, order food, buffet, all you can eat, waiter, canteen, gourmet',
-    '😋': 'delicious, tasty, taste, flavour, texture of food, appetite, full stomach, delicacy, culinary delicacy',
+    '😋': 'delicious, tasty, taste, flavour, texture of food, appetite, full stomach, delicacy, culinary delicacy, chew, greasy, bitter',
     '🧾': 'the bill, bill, refund, quotation, estimate, receipt, invoice, pay the bill',
   },
   kitchen: {
@@ -100,18 +108,18 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
   },
   market: { '🛒': 'supermarket, groceries, convenience store, grocery shopping' },
   shop: {
-    '🛍️': 'buy, shopping, purchase, sell, shop, store, goods, product, sale, souvenir, brand, department store, shopping centre',
+    '🛍️': 'buy, shopping, purchase, sell, shop, store, goods, product, sale, souvenir, brand, department store, shopping centre, supplier, resell, second-hand, retailer, service',
   },
   livingRoom: {
-    '🏠': 'home, house, live, live in, go home, room, apartment, residence, daily life, hometown, indoors, live alone, family home, terrace, balcony, floor of a building',
+    '🏠': 'home, house, live, live in, go home, room, apartment, residence, daily life, hometown, indoors, live alone, family home, terrace, balcony, floor of a building, property, stairs, upstairs, downstairs, floor',
     '🚚 🏠': 'move house, relocate, removal',
     '👩 🧒 👨':
       'family, parent, relative, household, mother, father, brother, sister, sibling, uncle, aunt, cousin, older brother, older sister, younger brother, younger sister',
     '🧒': 'child, children, kid, son, daughter, boy, girl, pupil, teenager, grandchild',
     '👶 🍼': 'baby, infant, childcare, raise a child, diaper, cuddle',
     '👵 👴': 'elderly, grandparents, grandmother, grandfather, old person, retire, grow old',
-    '🐶 🐱': 'pet, keep a pet, animal, 飼う',
-    '🧹': 'clean, cleaning, tidy up, housework, sweep, chores, dirty, messy, vacuum cleaner, dust',
+    '🐶 🐱': 'pet, keep a pet, animal, 飼う, bark, tail, fur',
+    '🧹': 'clean, cleaning, tidy up, housework, sweep, chores, dirty, messy, vacuum cleaner, dust, wipe, get dirty',
     '🗑️': 'throw away, rubbish, garbage, waste, delete, remove, get rid of, discard, recycle',
     washer: 'laundry, washing, washing machine, wash, dry clothes',
     cooler: 'air conditioner, air conditioning, heating, heater, electric fan',
@@ -130,8 +138,8 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🤒': 'sick, illness, disease, catch a cold, flu, fever, unwell, infection, virus, cough',
     '🦷 🪥': 'tooth, dentist, brush teeth',
     '🤧': 'allergy, hay fever, pollen, sneeze',
-    '😷': 'face mask, mask, pandemic, coronavirus',
-    '🤕': 'injury, pain, hurt, headache, wound, ache, stiff shoulders, back pain, throat, sore throat, stomach ache, backache',
+    '😷': 'face mask, mask, pandemic, coronavirus, COVID-19',
+    '🤕': 'injury, pain, hurt, headache, wound, ache, stiff shoulders, back pain, throat, sore throat, stomach ache, backache, itchy, sting, shoulder, lower back, neck, get burnt',
     '🩺': 'doctor, health, medical, check-up, treatment, nurse, physical condition, surgery, symptom, body, recover, clinic',
   },
   cinema: {
@@ -167,7 +175,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
     '🎵': 'song, music, melody, tune, rhythm, theme song, musician, pop music, jazz, folk song, ballad',
     '🎼 ✍️':
       'compose, composer, lyrics, write lyrics, lyricist, songwriter, arrange music, set to music',
-    '💿': 'album, record, CD, single release, recording, record label, record company, DVD, release an album, 发行, 收录',
+    '💿': 'album, record, CD, single release, recording, record label, record company, DVD, release an album, 发行, 收录, album cover, play a recording, label',
     '🎧': 'listen to music, pleasant to hear, earphones, podcast',
     '🎸 🥁':
       'band, rock music, musical instrument, play an instrument, orchestra, rehearse, rock and roll',
@@ -187,7 +195,7 @@ export const TOPICS: Partial<Record<PlaceName, Record<string, string>>> = {
       'festival, summer festival, New Year, Spring Festival, temple fair, Bon festival, public holiday, Obon, お盆',
   },
   reception: {
-    '🏨': 'hotel, inn, stay overnight, accommodation, reservation, book a room, check in',
+    '🏨': 'hotel, inn, stay overnight, accommodation, reservation, book a room, check in, guest, reception desk, lounge',
     '🚪 ⏰': 'opening hours, open to the public, business hours, closing time',
   },
   station: {
