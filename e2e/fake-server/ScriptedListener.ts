@@ -11,8 +11,8 @@ export interface ScriptedLine {
   text: string;
   /** What the scripted translator writes; by default a made-up line in the right script. */
   translations?: Partial<Record<Lang, string>>;
-  /** The recogniser's own translation, used when the translator's is not to be had. */
-  english?: string;
+  /** The recogniser's own translations, likeliest first, for when the translator's is not to be had. */
+  english?: string | string[];
   /** Sent first, under the line's id. */
   partials?: string[];
   /** Holds the final until this settles, or until the stream's audio ends. */
@@ -49,7 +49,10 @@ class ScriptedListening implements Listening {
       if (line.finalDelayMs) await sleep(line.finalDelayMs);
       if (this.isReleased) return;
       if (line.isNoise) this.options.onRetracted(heard.id);
-      else this.options.onFinal(heard, async () => line.english ?? null);
+      else
+        this.options.onFinal(heard, async () =>
+          [line.english ?? []].flat().map((text, at) => ({ text, logProb: -at })),
+        );
     });
   }
 

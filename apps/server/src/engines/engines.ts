@@ -14,6 +14,8 @@ import type {
   TranslateResponse,
 } from '@lts/protocol';
 
+import type { EnglishWording } from './speech/recogniser';
+
 /** One interface per job. Routes and streams know engines by these alone. */
 export interface Engines {
   listener: Listener;
@@ -36,14 +38,17 @@ export interface HeardLine {
   text: string;
 }
 
+/** Gives the recogniser's own translations of a line, the likeliest first. It may have none. */
+export type ToEnglish = () => Promise<EnglishWording[]>;
+
 export interface ListeningOptions {
   sourceLangs: Lang[];
   hints: Hint[];
   /** Asked for each line: whether to start the recogniser's own English translation at once. */
   wantsEnglish(): boolean;
   onPartial(line: HeardLine): void;
-  /** In spoken order. `toEnglish` gives null where the recogniser has no translation to give. */
-  onFinal(line: HeardLine, toEnglish: () => Promise<string | null>): void;
+  /** In spoken order. */
+  onFinal(line: HeardLine, toEnglish: ToEnglish): void;
   onRetracted(id: string): void;
   /** The recogniser is lost for good; nothing more will be heard. */
   onFailure(): void;

@@ -1,6 +1,6 @@
 import type { Lang, ServerMessage, TranslationMessage } from '@lts/protocol';
 
-import type { Engines, HeardLine } from '../engines/engines';
+import type { Engines, HeardLine, ToEnglish } from '../engines/engines';
 import { plainAnalysis } from './plainAnalysis';
 import { translateLine } from './translationLadder';
 import { withinTime } from './withinTime';
@@ -42,7 +42,7 @@ export class Transcript {
     this.sendInTurn({ type: 'retract', id });
   }
 
-  addFinal(line: HeardLine, toEnglish: () => Promise<string | null>): void {
+  addFinal(line: HeardLine, toEnglish: ToEnglish): void {
     const { text, lang } = line;
     this.sendInTurn(
       withinTime(MAX_ANALYSIS_MS, () => this.engines.lexicon.analyse(text, lang))
@@ -74,7 +74,7 @@ export class Transcript {
   private async translate(
     { id, text, lang }: HeardLine,
     targetLang: Lang,
-    toEnglish: () => Promise<string | null>,
+    toEnglish: ToEnglish,
   ): Promise<void> {
     const lineSent = this.lastSent;
     const sendAfterLine = (

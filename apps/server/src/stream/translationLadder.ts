@@ -1,7 +1,8 @@
 import type { TranslationMessage } from '@lts/protocol';
 
-import type { Engines } from '../engines/engines';
+import type { Engines, ToEnglish } from '../engines/engines';
 import { hasRunAway, isUsableTranslation, type Translatable } from '../engines/text/outputChecks';
+import { truestWording } from './truestWording';
 import { withinTime } from './withinTime';
 
 const MAX_BEHIND_MS = 5000;
@@ -12,7 +13,7 @@ type LadderEngines = Pick<Engines, 'translator' | 'lexicon'>;
 export interface LineToTranslate extends Translatable {
   context: string[];
   nextContext: string[];
-  toEnglish(): Promise<string | null>;
+  toEnglish: ToEnglish;
   /** Receives all that the translator has written so far. */
   onDraft(text: string): void;
   /** Aborted once nobody is left to read the line. */
@@ -44,6 +45,15 @@ async function askTranslator(
   });
 }
 
+async function askRecogniser(
+  line: LineToTranslate,
+  { lexicon }: LadderEngines,
+): Promise<string | null> {
+  if (line.targetLang !== 'en') return null;
+  const usable = (await line.toEnglish()).filter(({ text }) => isUsableTranslation(text, line));
+  return truestWording(line.text, usable, lexicon);
+}
+
 /** The best translation to be had in time: the translator's, the recogniser's, or key words. */
 export async function translateLine(
   line: LineToTranslate,
@@ -51,7 +61,7 @@ export async function translateLine(
 ): Promise<Translation> {
   const rungs = [
     ['model', (timeUp: AbortSignal) => askTranslator(line, engines, timeUp)],
-    ['speech', async () => (line.targetLang === 'en' ? line.toEnglish() : null)],
+    ['speech', () => askRecogniser(line, engines)],
   ] as const;
   for (const [by, attempt] of rungs) {
     const text = (await withinTime(MAX_BEHIND_MS, attempt).catch(() => null))?.trim();

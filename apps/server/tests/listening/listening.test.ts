@@ -26,7 +26,7 @@ test('partials and their final share an id, and the time at which the speech beg
   assert.deepEqual(told, ['partial 今日は', 'final 今日は暑い']);
   assert.equal(finals[0]!.id, partials[0]!.id);
   assert.equal(finals[0]!.tStartMs, 960);
-  assert.equal(await finals[0]!.toEnglish(), 'It is hot today.');
+  assert.equal((await finals[0]!.toEnglish())[0]?.text, 'It is hot today.');
   assert.deepEqual(recogniser.finals[0]!.job.draft?.tokens, [7]);
 });
 
@@ -154,11 +154,11 @@ test('English can still be had for a while when the translator fails, and then t
   }
   const english = finals[0]!.toEnglish();
   await recogniser.finals[2]!.answer({}, 'Yes.');
-  assert.equal(await english, 'Yes.');
+  assert.equal((await english)[0]?.text, 'Yes.');
 
   context.mock.timers.tick(10_000);
   assert.ok(recogniser.calls.every(isErased));
-  assert.equal(await finals[1]!.toEnglish(), null);
+  assert.deepEqual(await finals[1]!.toEnglish(), []);
 });
 
 test('release drops all work and audio, and tells nothing more', async () => {

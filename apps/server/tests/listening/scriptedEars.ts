@@ -2,6 +2,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 
 import type { HeardLine, ListeningOptions } from '../../src/engines/engines';
 import type {
+  EnglishWording,
   LanguageChange,
   Recogniser,
   RecognitionJob,
@@ -42,7 +43,7 @@ export class HeldRecogniser implements Recogniser {
   }
 
   recognise(job: RecognitionJob, signal: AbortSignal) {
-    let english: string | null = null;
+    let english: EnglishWording[] = [];
     const heard = new Promise<Transcript | LanguageChange>((resolve, reject) => {
       signal.addEventListener('abort', () => reject(signal.reason));
       const sure: Transcript = {
@@ -57,7 +58,7 @@ export class HeldRecogniser implements Recogniser {
         job,
         signal,
         answer(given, translation) {
-          english = job.wantsEnglish ? (translation ?? null) : null;
+          english = job.wantsEnglish && translation ? [{ text: translation, logProb: 0 }] : [];
           resolve('changesAt' in given ? given : { ...sure, ...given });
           return settle();
         },
@@ -71,7 +72,7 @@ export class HeldRecogniser implements Recogniser {
       heard,
       english: heard.then(
         () => english,
-        () => null,
+        () => [],
       ),
     };
   }
@@ -80,7 +81,7 @@ export class HeldRecogniser implements Recogniser {
 export function startStory(overrides: Partial<ListeningOptions> = {}, detector = loudnessDetector) {
   const told: string[] = [];
   const partials: HeardLine[] = [];
-  const finals: (HeardLine & { toEnglish(): Promise<string | null> })[] = [];
+  const finals: (HeardLine & { toEnglish(): Promise<EnglishWording[]> })[] = [];
   const options: ListeningOptions = {
     sourceLangs: ['ja', 'en'],
     hints: [],

@@ -165,6 +165,15 @@ describe('the translation ladder', { concurrency: true }, () => {
     assert.ok(translator.jobs[0].signal?.aborted);
   });
 
+  test('a speech translation that fails its checks gives way to the next wording', async (t) => {
+    const { talk, listener, translator } = await streamFixture(t);
+    translator.currentState = 'none';
+    const stream = await talk();
+    listener.say({ ...LINE, english: ['The due date '.repeat(6), LINE.english] });
+    await stream.stop();
+    assert.deepEqual(finalTranslationsOf(stream), [['speech', LINE.english]]);
+  });
+
   test('a crash and a bad speech translation leave key words; with none the final is empty', async (t) => {
     const { talk, listener, translator, lexicon } = await streamFixture(t);
     translator.midway = () => Promise.reject(new Error('Crashed.'));

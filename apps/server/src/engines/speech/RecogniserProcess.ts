@@ -12,11 +12,11 @@ export class RecogniserProcess extends EngineProcess<RecogniserMethods> implemen
   recognise(job: RecognitionJob, signal: AbortSignal): Recognition {
     let english!: Recognition['english'];
     const heard: Recognition['heard'] = new Promise((onProgress, reject) => {
-      const call = (): Promise<string | null> =>
+      const call = (): Recognition['english'] =>
         this.call('recognise', job, { signal, onProgress });
       english = outlastRestarts(this, call, signal).catch((error: Error) => {
         reject(error);
-        return null;
+        return [];
       });
     });
     return { heard, english };

@@ -38,10 +38,16 @@ export interface LanguageChange {
   changesAt: number;
 }
 
+/** One of the ways in which the recogniser would put a line into English. */
+export interface EnglishWording {
+  text: string;
+  logProb: number;
+}
+
 export interface Recognition {
   heard: Promise<Transcript | LanguageChange>;
-  /** Follows a transcript, and never rejects. Null if it was not wanted, or the line is English. */
-  english: Promise<string | null>;
+  /** Follows a transcript, and never rejects. Empty if it was not wanted, or the line is English. */
+  english: Promise<EnglishWording[]>;
 }
 
 export interface Recogniser {

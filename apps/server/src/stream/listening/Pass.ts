@@ -1,6 +1,6 @@
 import type { Lang } from '@lts/protocol';
 
-import type { ListeningOptions } from '../../engines/engines';
+import type { ListeningOptions, ToEnglish } from '../../engines/engines';
 import type {
   Draft,
   Recogniser,
@@ -88,7 +88,7 @@ export class Pass {
   }
 
   /** Gives the way to a finished line's English, and drops the pass once that has no use for it. */
-  keepForEnglish(draft: Draft): () => Promise<string | null> {
+  keepForEnglish(draft: Draft): ToEnglish {
     const { english } = this.recognition;
     if (this.job.wantsEnglish || draft.lang === 'en') {
       void english.then(() => this.drop());
@@ -97,7 +97,7 @@ export class Pass {
     const expiry = setTimeout(() => this.drop(), FALLBACK_WAIT_MS).unref();
     let late: Recognition['english'] | undefined;
     return async () => {
-      if (late || this.isDropped) return late ?? null;
+      if (late || this.isDropped) return late ?? [];
       clearTimeout(expiry);
       const job = { ...this.job, langs: [draft.lang], draft, wantsEnglish: true };
       return (late = this.recognise(job).english.finally(() => this.drop()));

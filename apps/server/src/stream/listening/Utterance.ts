@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { HeardLine } from '../../engines/engines';
+import type { HeardLine, ToEnglish } from '../../engines/engines';
 import type { Draft, Transcript } from '../../engines/speech/recogniser';
 import { FRAME_SAMPLES } from '../../engines/speech/speechDetector';
 import { FRAME_MS, framesIn } from './frames';
@@ -15,7 +15,7 @@ const REST_PER_WORK = 2;
 
 export interface FinishedLine {
   line: HeardLine;
-  toEnglish(): Promise<string | null>;
+  toEnglish: ToEnglish;
 }
 
 function lineOf(id: string, transcript: Transcript, stretch: Stretch): HeardLine | null {

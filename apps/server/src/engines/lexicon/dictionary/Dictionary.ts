@@ -15,6 +15,7 @@ export class Dictionary {
   private readonly bySpelling: Query;
   private readonly byGloss: Query;
   private readonly byGlossWords: Query;
+  private readonly bySound: Query;
   private readonly nextSpelling: Query;
 
   constructor(path: string) {
@@ -30,6 +31,7 @@ export class Dictionary {
     this.byGlossWords = entriesIn(
       `SELECT rowid FROM gloss_words WHERE gloss_words MATCH ? ORDER BY rank LIMIT ${MAX_ENTRIES}`,
     );
+    this.bySound = entriesIn('SELECT entry FROM sounds WHERE sound = ?');
     this.nextSpelling = query(
       'SELECT spelling FROM spellings WHERE lang = ? AND spelling >= ? ORDER BY spelling LIMIT 1',
     );
@@ -46,6 +48,11 @@ export class Dictionary {
   /** Whether any spelling starts so, which lets a search for longer phrases stop early. */
   hasPrefix(lang: Lang, prefix: string): boolean {
     return this.nextSpelling.get(lang, prefix)?.startsWith(prefix) ?? false;
+  }
+
+  /** The Chinese words with these `roughSyllables`. */
+  soundingLike(syllables: string[]): Entry[] {
+    return parsed(this.bySound.all(syllables.join(' ')));
   }
 
   /** Reads the dictionary backwards, from a `glossKey`. */

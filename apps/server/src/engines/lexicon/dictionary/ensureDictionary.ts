@@ -8,7 +8,7 @@ import type { ImportJob } from './importDictionaries';
 import { ensureEdictFile } from './sources/edictFile';
 
 /** Raise this whenever an import would give other rows. */
-const FORMAT_VERSION = 5;
+const FORMAT_VERSION = 6;
 
 async function packageFile(spec: string, file: string, store: ModelStore): Promise<string> {
   return join(await ensurePackageFiles({ spec, files: [file] }, store), file);

@@ -4,6 +4,7 @@ import type { Lang } from '@lts/protocol';
 import Database from 'better-sqlite3';
 
 import type { EngineMethods } from '../../process/messages';
+import { roughSyllables } from '../languages/chinese/roughSyllables';
 import type { SourceEntry } from './entry';
 import { glossKey } from './glossKey';
 import { parseCedict } from './sources/cedict';
@@ -27,6 +28,7 @@ const SCHEMA = `
   CREATE TABLE glosses (
     lang TEXT, gloss TEXT, entry INTEGER, PRIMARY KEY (lang, gloss, entry)
   ) WITHOUT ROWID;
+  CREATE TABLE sounds (sound TEXT, entry INTEGER, PRIMARY KEY (sound, entry)) WITHOUT ROWID;
   CREATE VIRTUAL TABLE gloss_words USING fts5(lang, words, content='', tokenize='porter');
 `;
 
@@ -34,12 +36,14 @@ function insertEntries(database: Database.Database, lang: Lang, entries: SourceE
   const addEntry = database.prepare('INSERT INTO entries (commonness, json) VALUES (?, ?)');
   const addSpelling = database.prepare('INSERT OR IGNORE INTO spellings VALUES (?, ?, ?)');
   const addGloss = database.prepare('INSERT OR IGNORE INTO glosses VALUES (?, ?, ?)');
+  const addSound = database.prepare('INSERT INTO sounds VALUES (?, ?)');
   const addWords = database.prepare(
     'INSERT INTO gloss_words (rowid, lang, words) VALUES (?, ?, ?)',
   );
   for (const { spellings, ...entry } of entries) {
     const id = addEntry.run(entry.commonness, JSON.stringify(entry)).lastInsertRowid;
     for (const spelling of spellings) addSpelling.run(lang, spelling, id);
+    if (lang === 'zh') addSound.run(roughSyllables(entry.headword).join(' '), id);
     if (lang === 'en') continue;
     const keys = entry.senses.flatMap((sense) => sense.glosses.map(glossKey)).filter(Boolean);
     for (const key of keys) addGloss.run(lang, key, id);

@@ -5,14 +5,13 @@ export type Tensors = InferenceSession.ReturnType;
 
 const HIDDEN = -1e9;
 const FIRST_CAPACITY = 64;
+const MAX_UNNEEDED_SLOTS = 16;
 
 /** A token, in the context of those before it. */
 export class TokenNode {
   readonly position: number;
   /** Of each possible next token, once the decoder has seen this one. */
   logProbs?: Float32Array;
-  /** Where its keys and values are kept. */
-  slot = -1;
   private readonly children = new Map<number, TokenNode>();
 
   constructor(
@@ -43,7 +42,10 @@ export class TokenNode {
  * of a search, its translation) share their common beginnings, and no token is computed twice.
  */
 export class TokenTree {
-  private used = 0;
+  /** Each judged token's keys and values, by layer. */
+  private readonly memories = new Map<TokenNode, [name: string, values: Float32Array][]>();
+  /** Where some of those stand in `past`, which the decoder is given. */
+  private readonly slots = new Map<TokenNode, number>();
   private readonly past = new Map<string, Float32Array>();
   private readonly frameCount: number;
   private readonly width: number;
@@ -62,30 +64,37 @@ export class TokenTree {
 
   /** Fills in `logProbs` for these nodes and all before them, in one run at most. */
   async evaluate(leaves: TokenNode[]): Promise<void> {
-    const fresh = [...new Set(leaves.flatMap((leaf) => leaf.path()))].filter(
-      (node) => !node.logProbs,
-    );
+    const nodes = [...new Set(leaves.flatMap((leaf) => leaf.path()))];
+    const fresh = nodes.filter((node) => !node.logProbs);
     if (fresh.length === 0) return;
-    fresh.forEach((node, row) => (node.slot = this.used + row));
+    this.arrangePast(nodes.filter((node) => node.logProbs));
     const outputs = await this.runDecoder(this.inputsFor(fresh));
 
-    const logProbs = outputs.log_probs!.data as Float32Array;
-    const size = logProbs.length / fresh.length;
-    fresh.forEach((node, row) => (node.logProbs = logProbs.subarray(row * size, (row + 1) * size)));
-    for (const name of this.past.keys()) {
-      this.remember(name, outputs[`new_${name}`]!.data as Float32Array);
-    }
-    this.used += fresh.length;
+    fresh.forEach((node, row) => {
+      const rowOf = (name: string): Float32Array => {
+        const values = outputs[name]!.data as Float32Array;
+        const size = values.length / fresh.length;
+        return values.subarray(row * size, (row + 1) * size);
+      };
+      node.logProbs = rowOf('log_probs');
+      this.memories.set(
+        node,
+        Array.from(this.past.keys(), (name) => [name, rowOf(`new_${name}`)]),
+      );
+    });
   }
 
   private inputsFor(fresh: TokenNode[]): Tensors {
-    const { used, width, frameCount } = this;
+    const { width, frameCount } = this;
+    const used = this.slots.size;
     const rows = fresh.length;
     const slots = used + rows;
     const tokenMask = new Float32Array(rows * slots).fill(HIDDEN);
     const audioMask = new Float32Array(rows * frameCount).fill(HIDDEN);
     fresh.forEach((node, row) => {
-      for (const seen of node.path()) tokenMask[row * slots + seen.slot] = 0;
+      for (const seen of node.path()) {
+        tokenMask[row * slots + (this.slots.get(seen) ?? used + fresh.indexOf(seen))] = 0;
+      }
       audioMask.subarray(row * frameCount, (row + 1) * frameCount).fill(0, ...node.frames);
     });
     const column = (field: 'token' | 'position'): Tensor =>
@@ -107,14 +116,21 @@ export class TokenTree {
     };
   }
 
-  private remember(name: string, values: Float32Array): void {
-    const offset = this.used * this.width;
-    let kept = this.past.get(name)!;
-    if (offset + values.length > kept.length) {
-      const larger = new Float32Array(2 * (offset + values.length));
-      larger.set(kept);
-      this.past.set(name, (kept = larger));
+  /** A run copies all of the past, so branches that were given up are cleared out of it. */
+  private arrangePast(needed: TokenNode[]): void {
+    if (this.slots.size > needed.length + MAX_UNNEEDED_SLOTS) this.slots.clear();
+    for (const node of needed.filter((each) => !this.slots.has(each))) {
+      const offset = this.slots.size * this.width;
+      this.slots.set(node, this.slots.size);
+      for (const [name, values] of this.memories.get(node)!) {
+        let kept = this.past.get(name)!;
+        if (offset === kept.length) {
+          const larger = new Float32Array(2 * offset);
+          larger.set(kept);
+          this.past.set(name, (kept = larger));
+        }
+        kept.set(values, offset);
+      }
     }
-    kept.set(values, offset);
   }
 }

@@ -1,16 +1,20 @@
 import { type Lang, SAMPLE_RATE_HZ } from '@lts/protocol';
 
-import type { HintFinder } from '../hints/HintFinder';
-import { preferHints } from '../hints/preferHints';
-import type { LanguageChange, RecognitionJob, Transcript } from '../recogniser';
+import type { EnglishWording, LanguageChange, RecognitionJob, Transcript } from '../recogniser';
+import type { Speller } from '../soundAlikes/Speller';
 import { SAMPLES_PER_FRAME } from '../Whisper';
-import { inScriptOf, toSimplified } from './chineseScript';
+import type { Beam, Reading, Search } from './beam';
+import { toSimplified } from './chineseScript';
 import { evidenceOfChange, type LanguageOdds, likelyLanguages } from './languages';
-import { findReadings, type Reading, type Search } from './search';
+import { findReadings } from './search';
 import { TokenNode, type TokenTree } from './TokenTree';
 import type { Vocabulary } from './Vocabulary';
 
-const BEAM_WIDTH = 3;
+const BEAMS = {
+  partial: { width: 1, margin: 0 },
+  final: { width: 3, margin: 3 },
+  english: { width: 4, margin: 5, wantsAll: true },
+} satisfies Record<string, Beam>;
 /** In favour of the language of the line before. */
 const STAYING_BONUS = 0.5;
 /** More than anyone says, so that a loop comes to an end. */
@@ -24,7 +28,7 @@ export class Transcriber {
   constructor(
     private readonly tree: TokenTree,
     private readonly vocabulary: Vocabulary,
-    private readonly hintFinder: HintFinder,
+    private readonly speller: Speller,
     private readonly job: RecognitionJob,
   ) {
     this.root = new TokenNode(vocabulary.instruction('startoftranscript'));
@@ -54,26 +58,29 @@ export class Transcriber {
       .slice(0, job.isPartial ? 1 : undefined)
       .map((lang): Search => ({
         ...this.search(lang, 'transcribe'),
-        beamWidth: job.isPartial ? 1 : BEAM_WIDTH,
+        beam: job.isPartial ? BEAMS.partial : BEAMS.final,
         draft: job.draft?.lang === lang ? job.draft.tokens : undefined,
       }));
-    const readings = await findReadings(tree, vocabulary, searches);
+    const readings = (await findReadings(tree, vocabulary, searches)).map(([best]) => best!);
     const merits = readings.map(({ logProb }, at) => logProb + odds(searches[at]!.script));
     const best = merits.indexOf(Math.max(...merits));
     return this.transcriptOf(readings[best]!, searches[best]!);
   }
 
-  async translate(lang: Lang): Promise<string> {
-    const search = { ...this.search(lang, 'translate'), beamWidth: 1 };
-    const [reading] = await findReadings(this.tree, this.vocabulary, [search]);
-    return this.vocabulary.textOf(reading!.tokens).trim();
+  async translate(lang: Lang): Promise<EnglishWording[]> {
+    const search = { ...this.search(lang, 'translate'), beam: BEAMS.english };
+    const [readings] = await findReadings(this.tree, this.vocabulary, [search]);
+    return readings!.map(({ tokens, logProb }) => ({
+      text: this.vocabulary.textOf(tokens).trim(),
+      logProb,
+    }));
   }
 
   private oddsAt(start: TokenNode): LanguageOdds {
     return (lang) => start.logProbs![this.vocabulary.instruction(lang)]!;
   }
 
-  private search(lang: Lang, task: 'transcribe' | 'translate'): Omit<Search, 'beamWidth'> {
+  private search(lang: Lang, task: 'transcribe' | 'translate'): Omit<Search, 'beam'> {
     const { vocabulary, job } = this;
     const prompt = [vocabulary.instruction(lang), vocabulary.instruction(task)];
     return {
@@ -86,30 +93,20 @@ export class Transcriber {
 
   private async transcriptOf(
     { tokens, logProb, isEnded }: Reading,
-    search: Search,
+    { start, script: lang }: Search,
   ): Promise<Transcript> {
-    const text = (await this.withHints(this.vocabulary.textOf(tokens), search)).trim();
-    return {
-      lang: search.script,
-      tokens,
-      text: search.script === 'zh' ? toSimplified(text) : text,
-      confidence: logProb / tokens.length,
-      noSpeech: Math.exp(this.root.logProbs![this.vocabulary.noSpeech]!),
-      isRunaway: !isEnded,
-    };
-  }
-
-  private withHints(text: string, { start, script: lang }: Search): Promise<string> {
-    const { tree, vocabulary, job, hintFinder } = this;
-    const phrases = job.hints.filter((hint) => hint.lang === lang).map((hint) => hint.text);
-    const alikes = hintFinder.soundAlikes(
-      text,
-      lang,
-      lang === 'zh' ? inScriptOf(text, phrases) : phrases,
-    );
-    return preferHints(text, alikes, {
+    const { tree, vocabulary, job } = this;
+    const text = await this.speller.respell(vocabulary.textOf(tokens), lang, job.hints, {
       tree,
       nodeOf: (line) => start.follow(...vocabulary.tokensOf(line)),
     });
+    return {
+      lang,
+      tokens,
+      text: (lang === 'zh' ? toSimplified(text) : text).trim(),
+      confidence: logProb / tokens.length,
+      noSpeech: Math.exp(this.root.logProbs![vocabulary.noSpeech]!),
+      isRunaway: !isEnded,
+    };
   }
 }

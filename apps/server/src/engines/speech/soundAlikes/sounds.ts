@@ -1,6 +1,6 @@
 import type { Lang, Span } from '@lts/protocol';
-import { pinyin } from 'pinyin-pro';
 
+import { roughSyllables } from '../../lexicon/languages/chinese/roughSyllables';
 import { loadMorphemeSplitter } from '../../lexicon/languages/japanese/morphemes';
 
 /** A stretch of text with a rough spelling of its sound, in which like sounds look alike. */
@@ -21,14 +21,9 @@ const ENGLISH: Respelling[] = [
   [/[aeiouy]+/g, 'a'],
   [/(.)\1+/g, '$1'],
 ];
-/** Sounds that many speakers merge. */
-const MANDARIN: Respelling[] = [
-  [/^([zcs])h/, '$1'],
-  [/ng$/, 'n'],
-];
 
-const respelt = (text: string, rules: Respelling[]): string =>
-  rules.reduce((spelling, rule) => spelling.replace(...rule), text.toLowerCase());
+const respelt = (word: string): string =>
+  ENGLISH.reduce((spelling, rule) => spelling.replace(...rule), word.toLowerCase());
 
 function soundsOfMatches(
   text: string,
@@ -43,13 +38,15 @@ function soundsOfMatches(
 }
 
 function english(text: string): Sounded[] {
-  return soundsOfMatches(text, /[\p{L}\p{N}]+(?:['’]\p{L}+)*/gu, (word) => respelt(word, ENGLISH));
+  return soundsOfMatches(text, /[\p{L}\p{N}]+(?:['’]\p{L}+)*/gu, respelt);
 }
 
 function chinese(text: string): Sounded[] {
-  const syllables = pinyin(text, { type: 'array', toneType: 'none' });
-  return soundsOfMatches(text, /[\p{L}\p{N}]/gu, (letter, at) =>
-    respelt(syllables[[...text.slice(0, at)].length] ?? letter, MANDARIN),
+  const syllables = roughSyllables(text);
+  return soundsOfMatches(
+    text,
+    /[\p{L}\p{N}]/gu,
+    (letter, at) => syllables[[...text.slice(0, at)].length] ?? letter,
   );
 }
 

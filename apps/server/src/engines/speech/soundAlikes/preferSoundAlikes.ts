@@ -1,9 +1,17 @@
+import type { Span } from '@lts/protocol';
+
 import type { TokenNode, TokenTree } from '../decoding/TokenTree';
-import type { SoundAlike } from './HintFinder';
 
 const MAX_CHECKED = 4;
-/** A hint must also fit what follows it: two words, or else three characters. */
+/** A phrase must also fit what follows it: two words, or else three characters. */
 const FOLLOWING = /^(?:(?:[^\p{L}]*\p{Script=Latin}+){1,2}|.{0,3})/u;
+
+/** A part of a line that sounds like a phrase, and might have been it. */
+export interface SoundAlike extends Span {
+  phrase: string;
+  /** How much less likely than what was heard the phrase may be, and still be preferred. */
+  allowance: number;
+}
 
 /** How to ask the decoder what it thinks of a text. */
 export interface Judge {
@@ -21,8 +29,8 @@ function withCapitalOf(replaced: string, phrase: string): string {
   return /^\p{Lu}/u.test(replaced) ? phrase[0]!.toUpperCase() + phrase.slice(1) : phrase;
 }
 
-/** Puts a hint in place of words that sound like it, where the audio bears it out nearly as well. */
-export async function preferHints(
+/** Puts a phrase in place of words that sound like it, where the audio bears it out nearly as well. */
+export async function preferSoundAlikes(
   text: string,
   alikes: SoundAlike[],
   { tree, nodeOf }: Judge,
@@ -32,16 +40,16 @@ export async function preferHints(
     const nodeWith = (words: string): TokenNode =>
       nodeOf(text.slice(0, start) + words + FOLLOWING.exec(text.slice(end))![0]);
     const phrase = withCapitalOf(text.slice(start, end), alike.phrase);
-    return { ...alike, phrase, heard: nodeWith(text.slice(start, end)), hinted: nodeWith(phrase) };
+    return { ...alike, phrase, heard: nodeWith(text.slice(start, end)), offered: nodeWith(phrase) };
   });
   type Trial = (typeof trials)[number];
-  const leadOf = ({ hinted, heard, allowance }: Trial): number =>
-    logProbSoFar(hinted) + allowance - logProbSoFar(heard);
+  const leadOf = ({ offered, heard, allowance }: Trial): number =>
+    logProbSoFar(offered) + allowance - logProbSoFar(heard);
 
-  // The search has judged most of these tokens already, so most hints are ruled out without a run.
+  // The search has judged most of these tokens already, so most phrases are ruled out without a run.
   await tree.evaluate(trials.map(({ heard }) => heard.parent!));
   const hopeful = trials.filter((trial) => leadOf(trial) > 0);
-  await tree.evaluate(hopeful.map(({ hinted }) => hinted.parent!));
+  await tree.evaluate(hopeful.map(({ offered }) => offered.parent!));
 
   const chosen: Trial[] = [];
   for (const trial of hopeful.sort((a, b) => leadOf(b) - leadOf(a))) {

@@ -1,22 +1,20 @@
 import type { Lang, Span } from '@lts/protocol';
 import { distance } from 'fastest-levenshtein';
 
+import type { SoundAlike } from './preferSoundAlikes';
 import type { Sounded, SoundsOf } from './sounds';
 
 /** A hint is no candidate once this share of its sound differs from what was heard. */
 const MAX_DIFFERENCE = 0.4;
 /** Log-probability for each letter of a hint's sound. Japanese is so full of homophones that it gets least. */
 const ALLOWANCE_PER_LETTER: Record<Lang, number> = { en: 0.8, ja: 0.5, zh: 1.1 };
+/** A near miss is forgiven this much, except in Chinese, where it is usually another word. */
+const MIN_ALLOWANCE: Record<Lang, number> = { en: 1, ja: 1, zh: 0 };
 const MAX_ALLOWANCE = 8;
+/** Two toneless syllables turn up by chance in many lines. */
+const MAX_FOR_TWO_HANZI = 3.3;
 const MAX_REMEMBERED = 10_000;
 const FORGET_EVERY_MS = 600_000;
-
-/** A part of a line that sounds like a hint, and might have been it. */
-export interface SoundAlike extends Span {
-  phrase: string;
-  /** How much less likely than what was heard the hint may be, and still be preferred. */
-  allowance: number;
-}
 
 interface SoundedHint {
   /** Without the punctuation around it. */
@@ -47,6 +45,13 @@ function nearestSpan(pieces: Sounded[], sound: string): (Span & { edits: number 
   return nearest;
 }
 
+function allowanceFor({ letters, sound }: SoundedHint, edits: number, lang: Lang): number {
+  const most = lang === 'zh' && letters.length <= 2 ? MAX_FOR_TWO_HANZI : MAX_ALLOWANCE;
+  const closeness = (1 - edits / sound.length / MAX_DIFFERENCE) ** 2;
+  const full = Math.min(most, ALLOWANCE_PER_LETTER[lang] * sound.length);
+  return Math.max(MIN_ALLOWANCE[lang], closeness * full);
+}
+
 /** Finds where a line comes close to a hint. A hint can only ever replace words that sound like it. */
 export class HintFinder {
   /** Reading 500 hints anew for each line would take 50 ms. */
@@ -63,13 +68,16 @@ export class HintFinder {
     const heard = lettersOf(text);
     return hints
       .flatMap((hint) => {
-        const { phrase, letters, sound } = this.sounded(hint, lang);
-        const span = heard.includes(letters) ? undefined : nearestSpan(pieces, sound);
+        const sounded = this.sounded(hint, lang);
+        const span = !heard.includes(sounded.letters) && nearestSpan(pieces, sounded.sound);
         if (!span) return [];
-        const closeness = (1 - span.edits / sound.length / MAX_DIFFERENCE) ** 2;
-        const allowance =
-          closeness * Math.min(MAX_ALLOWANCE, ALLOWANCE_PER_LETTER[lang] * sound.length);
-        return { start: span.start, end: span.end, phrase, allowance };
+        const { start, end, edits } = span;
+        return {
+          start,
+          end,
+          phrase: sounded.phrase,
+          allowance: allowanceFor(sounded, edits, lang),
+        };
       })
       .sort((a, b) => b.allowance - a.allowance);
   }
