@@ -86,6 +86,12 @@ test('a word said four times is kept, though stopping looked likelier on the way
   assert.deepEqual((await read(next)).tokens, [1, 1, 1, 1, END]);
 });
 
+test('a translation is not cut short because its later words are unsure', async () => {
+  const next = (tokens: number[]) => (tokens.length < 8 ? { 1: -1, [END]: -2 } : { [END]: 0 });
+  const { all } = await read(next, { beam: { width: 4, margin: 5, wantsAll: true } });
+  assert.deepEqual(all, [[...Array(8).fill(1), END]]);
+});
+
 test('a draft never changes the reading, and a right one saves runs', async () => {
   const words = fc.array(fc.nat(3), { minLength: 1, maxLength: 10 });
   await fc.assert(

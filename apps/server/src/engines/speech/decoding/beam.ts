@@ -68,6 +68,12 @@ function likelyTokens(
   return likely.sort((a, b) => logProbs[b]! - logProbs[a]!).slice(0, width);
 }
 
+/** A reading that stops mid-sentence would outscore all that go on, so it ends only where that is likeliest. */
+function withoutEarlyEnds(choices: Reading[]): Reading[] {
+  const likeliest = choices.reduce((best, other) => (other.logProb > best.logProb ? other : best));
+  return likeliest.isEnded ? [likeliest] : choices.filter(({ isEnded }) => !isEnded);
+}
+
 /** A line is one or more segments, each of text between two timestamps. */
 function continuations(reading: Reading, search: Search, vocabulary: Vocabulary): Reading[] {
   const { firstTimestamp, endOfText } = vocabulary;
@@ -95,7 +101,8 @@ function continuations(reading: Reading, search: Search, vocabulary: Vocabulary)
   if (reading.tokens.length === 0 || (isAfterTimestamp && isAfterTwo)) return words();
 
   const { token, logProb } = nextTimestamp(logProbs, firstTimestamp + reading.frame);
-  return [follow(endOfText), follow(token, logProb), ...(isAfterTimestamp ? [] : words())];
+  const all = [follow(endOfText), follow(token, logProb), ...(isAfterTimestamp ? [] : words())];
+  return search.beam.wantsAll ? withoutEarlyEnds(all) : all;
 }
 
 function lastSteps(reading: Reading): Reading[] {
